@@ -1,0 +1,6 @@
+export default () => ({
+    name: 'Speed Reader',
+    slug: 'smartwatch-speed-reader',
+    scheme: 'speedreader',
+    userInterfaceStyle: 'automatic'
+});

@@ -1,0 +1,7 @@
+// Runs the Expo command line with its network calls and telemetry off.
+import { createRequire } from 'node:module';
+
+process.env.EXPO_OFFLINE = '1';
+process.env.EXPO_NO_TELEMETRY = '1';
+
+createRequire(import.meta.url)('expo/bin/cli');
