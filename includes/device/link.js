@@ -3,33 +3,44 @@ import { AppState } from 'react-native';
 import { hardware } from './hardware';
 import { createLinkEndpoint } from './linkEndpoint';
 
+const LOOK_AGAIN_MS = 5000;
+
 /** The Wear OS link. Without the native module, as on iOS, it is never connected. */
 export function createWatchLink() {
     const endpoint = createLinkEndpoint(transmit);
-    let peerId = null;
     let lastSearch = 0;
+    let nextLook;
 
     async function transmit(text) {
-        try {
-            await hardware.sendMessage(peerId, text);
-        } catch (error) {
-            findPeer();
-            throw error;
+        // The route can change with no event, so it is checked for every message.
+        const peerId = await findNearbyPeer();
+
+        if (!peerId) {
+            throw new Error('The other device is no longer nearby.');
         }
+
+        await hardware.sendMessage(peerId, text);
     }
 
-    async function findPeer() {
+    async function findNearbyPeer() {
         const search = ++lastSearch;
         // This rejects where Play services or their watch API are missing.
         const peers = await hardware.listPeers().catch(() => []);
+        // A peer that is reachable but not nearby would be reached through Google's servers.
+        const [peerId] = peers.filter(peer => peer.isNearby).map(peer => peer.id).sort();
 
         if (search === lastSearch) {
-            // A peer that is reachable but not nearby would be reached through Google's servers.
-            const nearby = peers.filter(peer => peer.isNearby).map(peer => peer.id);
+            clearTimeout(nextLook);
 
-            peerId = nearby.includes(peerId) ? peerId : nearby[0] ?? null;
-            endpoint.setConnected(peerId !== null);
+            // Such a peer stays reachable as it comes back into Bluetooth range, so no event is promised.
+            if (!peerId && peers.length > 0) {
+                nextLook = setTimeout(findNearbyPeer, LOOK_AGAIN_MS);
+            }
+
+            endpoint.setConnected(peerId !== undefined);
         }
+
+        return peerId;
     }
 
     // Messages wait on disk until there is a handler to take them.
@@ -44,17 +55,17 @@ export function createWatchLink() {
         return endpoint.link;
     }
 
-    hardware.addListener('onPeersChanged', findPeer);
-    hardware.addListener('onInbox', () => {
-        // A message can be the first sign that the other device is back.
-        if (peerId === null) {
-            findPeer();
+    hardware.addListener('onPeersChanged', findNearbyPeer);
+    hardware.addListener('onInbox', async () => {
+        // A message can be the first sign that the other device is back, and its handler will want to answer.
+        if (endpoint.link.status() === 'disconnected') {
+            await findNearbyPeer();
         }
 
         emptyInbox();
     });
-    AppState.addEventListener('change', state => state === 'active' && findPeer());
-    findPeer();
+    AppState.addEventListener('change', state => state === 'active' && findNearbyPeer());
+    findNearbyPeer();
 
     return {
         ...endpoint.link,
