@@ -34,10 +34,18 @@ const MARKUP = [
     [/_/g, ''],
     // Two hyphens are a dash, and more stand for a name left out.
     [/-{4,}/g, '——'],
-    [/-{2,3}/g, '—'],
-    // Set off by spaces, these would flash up as words of their own.
-    [/(?<=\S)[ \u00a0]+([—…])(?=[\s”’"']|$)/g, '$1']
+    [/-{2,3}/g, '—']
 ];
+
+// Set off by spaces, these marks would flash up as words of their own.
+const GAP_BEFORE_CLOSING_MARK = /\s+(?=[—….’”?!][….’”"?!]*(?:\s|$))/g;
+const GAP_AFTER_OPENING_MARK = /(?<=(?:^|\s)[“‘…£]+)\s+/g;
+
+function tidy(paragraph) {
+    return paragraph.split('\n').map(line => line.trim().replace(/\s{2,}/g, ' ')).join('\n').trim()
+        .replace(GAP_BEFORE_CLOSING_MARK, '')
+        .replace(GAP_AFTER_OPENING_MARK, '');
+}
 
 /** The paragraphs of a Project Gutenberg plain text, without its markup or licence. They keep line breaks, not indents. */
 export function paragraphsOf(source) {
@@ -46,9 +54,7 @@ export function paragraphsOf(source) {
         withoutPictures(source.split(END_MARKER)[0].replace(/\r\n?/g, '\n'))
     );
 
-    return text.split(/\n\s*\n/)
-        .map(paragraph => paragraph.split('\n').map(line => line.trim().replace(/\s{2,}/g, ' ')).join('\n').trim())
-        .filter(Boolean);
+    return text.split(/\n\s*\n/).map(tidy).filter(Boolean);
 }
 
 /** Joins paragraphs of prose, whose line breaks come from the printer and mean nothing. */
