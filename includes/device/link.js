@@ -43,8 +43,13 @@ export function createWatchLink() {
         return peerId;
     }
 
-    // Messages wait on disk until there is a handler to take them.
     async function emptyInbox() {
+        // A message can be the first sign that the other device is there, and its handler will want to answer.
+        if (endpoint.link.status() === 'disconnected') {
+            await findNearbyPeer();
+        }
+
+        // Messages wait on disk until there is a handler to take them.
         if (endpoint.isHeard()) {
             // Whatever cannot be read gets no acknowledgement, so it is sent again.
             (await hardware.takeInbox().catch(() => [])).forEach(endpoint.receive);
@@ -56,14 +61,7 @@ export function createWatchLink() {
     }
 
     hardware.addListener('onPeersChanged', findNearbyPeer);
-    hardware.addListener('onInbox', async () => {
-        // A message can be the first sign that the other device is back, and its handler will want to answer.
-        if (endpoint.link.status() === 'disconnected') {
-            await findNearbyPeer();
-        }
-
-        emptyInbox();
-    });
+    hardware.addListener('onInbox', emptyInbox);
     AppState.addEventListener('change', state => state === 'active' && findNearbyPeer());
     findNearbyPeer();
 
