@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
+import { chromiumOptions } from './chromium.js';
+
 const FOLDER = 'assets/icons';
 const TERRACOTTA = '#be4936';
 const CREAM = '#fff8f6';
@@ -22,7 +24,7 @@ const IMAGES = {
 };
 
 const mark = readFileSync(`${FOLDER}/mark.svg`, 'utf8');
-const browser = await chromium.launch({ executablePath: process.env.CHROME_PATH ?? '/usr/bin/chromium' });
+const browser = await chromium.launch(chromiumOptions());
 const page = await browser.newPage();
 
 for (const [name, { size, scale, ground = 'none', radius = 0, face, word, stream }] of Object.entries(IMAGES)) {
