@@ -6,6 +6,8 @@ import { ABBREVIATIONS, BEFORE_A_NUMBER, BEFORE_AN_ORDINAL, CONNECTIVES, TITLES 
 export const ABBREVIATION = { none: 0, leading: 1, ambiguous: 2 };
 
 const LONGEST = 16;
+const LISTED = new Set([...TITLES, ...CONNECTIVES, ...BEFORE_A_NUMBER, ...ABBREVIATIONS]);
+const PLAIN_WORD = /^[a-z]{2,}$/;
 const INITIAL = /^[\p{Lu}\p{Ll}]\p{M}?$/u;
 const DOTTED = /^(?:[\p{Lu}\p{Ll}]{1,2}\.-?){1,7}[\p{Lu}\p{Ll}]$/u;
 const CLOCK_TIME = /^[\d:.]+[ap]\.m$/i;
@@ -45,7 +47,7 @@ function classifyStem(stem, before, after) {
 export function classifyDot(word, before, after) {
     const stem = stemOf(word);
 
-    if (stem.length > LONGEST) {
+    if (stem.length > LONGEST || (PLAIN_WORD.test(stem) && !LISTED.has(stem))) {
         return ABBREVIATION.none;
     }
 

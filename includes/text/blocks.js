@@ -1,22 +1,21 @@
-import { ANY_PREFIX, BLOCK_WORDS, HUNDREDTHS, LINK, PREFIXES } from './format.js';
+import { BLOCK_WORDS, HUNDREDTHS, isCode, LINK, linkIn, PACE, paceIn, toCode } from './format.js';
 
 const CACHED_BLOCKS = 8;
 const UNREADABLE_WORD = '\uFFFD';
-const CODES = new Map(PREFIXES.map((prefix, code) => [prefix, code]));
-const CODE_OF_UNREADABLE = LINK.sentence * HUNDREDTHS.length;
+const UNREADABLE_CODE = toCode(LINK.sentence, PACE.none);
 const NO_BLOCK = { words: [], links: [], sums: [] };
 
 // Always gives `count` words, so that damage inside a block stays inside it.
 function decode(text, count, sumBefore) {
-    const parts = text.split(ANY_PREFIX);
+    const words = text.slice(count + 1).split(' ');
     const block = { words: [], links: [], sums: [sumBefore] };
 
-    for (let i = 0; i < count; i++) {
-        const code = CODES.get(parts[2 * i + 1]) ?? CODE_OF_UNREADABLE;
+    for (let index = 0; index < count; index++) {
+        const code = isCode(text.charCodeAt(index)) ? text.charCodeAt(index) : UNREADABLE_CODE;
 
-        block.words.push(parts[2 * i + 2] || UNREADABLE_WORD);
-        block.links.push(Math.floor(code / HUNDREDTHS.length));
-        block.sums.push(block.sums[i] + HUNDREDTHS[code % HUNDREDTHS.length]);
+        block.words.push(words[index] || UNREADABLE_WORD);
+        block.links.push(linkIn(code));
+        block.sums.push(block.sums[index] + HUNDREDTHS[paceIn(code)]);
     }
 
     return block;

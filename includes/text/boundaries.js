@@ -1,8 +1,8 @@
 import { ABBREVIATION, stemOf } from './abbreviations.js';
 import { findAlphanumeric, KIND, kindAt } from './characters.js';
-import { findFinalMark, MARK } from './marks.js';
+import { finalMark, findFinalMark, MARK } from './marks.js';
+import { GAP } from './passage.js';
 import { OPENING_WORDS, SPEECH_VERBS } from './vocabulary.js';
-import { GAP } from './words.js';
 
 const LOOK_AHEAD = 4;
 const LONGEST_UNKNOWN_ABBREVIATION = 3;
@@ -19,10 +19,10 @@ const LETTERS = /^[a-z]*/;
 const firstKind = word => kindAt(word, findAlphanumeric(word));
 
 // Passes over dashes and opening quotes that stand alone.
-function findNextWord({ words, gaps }, from) {
+function findNextWord({ word, gaps }, from) {
     let index = from;
 
-    while (index < from + LOOK_AHEAD && gaps[index + 1] < GAP.paragraph && firstKind(words[index]) === 0) {
+    while (index < from + LOOK_AHEAD && gaps[index + 1] < GAP.paragraph && firstKind(word(index)) === 0) {
         index++;
     }
 
@@ -32,33 +32,33 @@ function findNextWord({ words, gaps }, from) {
 const isOpeningWord = word => OPENING_WORDS.has(PLAIN_WORD.exec(word)?.[1].toLowerCase());
 
 // `Alice asked`, `Mr. Pike cried`, `I said`: a name of a few words, then a verb of speech.
-function namesTheSpeaker({ words, gaps, marks }, from) {
-    if (kindAt(words[from], 0) !== KIND.upper || PRONOUN.test(words[from])) {
+function namesTheSpeaker({ word, gaps }, from) {
+    if (kindAt(word(from), 0) !== KIND.upper || PRONOUN.test(word(from))) {
         return false;
     }
 
     for (let index = from + 1; index <= from + 3 && gaps[index] < GAP.paragraph; index++) {
-        if (kindAt(words[index], 0) !== KIND.upper) {
-            const introducesMore = marks[index] === MARK.none && /^(?:nothing|no|that)\b/.test(words[index + 1] ?? '');
+        if (kindAt(word(index), 0) !== KIND.upper) {
+            const introducesMore = finalMark(word(index)) === MARK.none && /^(?:nothing|no|that)\b/.test(word(index + 1));
 
-            return marks[index - 1] === MARK.none && SPEECH_VERBS.has(LETTERS.exec(words[index])[0]) && !introducesMore;
+            return finalMark(word(index - 1)) === MARK.none && SPEECH_VERBS.has(LETTERS.exec(word(index))[0]) && !introducesMore;
         }
     }
 
     return false;
 }
 
-function endsBeforeLowerCase({ words }, { start, at, mark, abbreviation }, closers) {
+function endsBeforeLowerCase({ word }, { start, at, mark, abbreviation }, closers) {
     if (abbreviation !== ABBREVIATION.none || mark === MARK.ellipsis || QUOTE.test(closers) || BRACKET.test(closers) || DASH.test(closers)) {
         return false;
     }
 
     // Someone who began this sentence without a capital begins the next one so too.
-    if (firstKind(words[start]) === KIND.lower) {
+    if (firstKind(word(start)) === KIND.lower) {
         return true;
     }
 
-    return mark === MARK.dot && stemOf(words[at]).length > LONGEST_UNKNOWN_ABBREVIATION;
+    return mark === MARK.dot && stemOf(word(at)).length > LONGEST_UNKNOWN_ABBREVIATION;
 }
 
 /**
@@ -66,16 +66,16 @@ function endsBeforeLowerCase({ words }, { start, at, mark, abbreviation }, close
  * in `mark`, with only closing punctuation from there to `next`.
  */
 export function endsSentence(passage, candidate, next) {
-    const { words, gaps } = passage;
+    const { word, gaps } = passage;
     const { start, at, mark, abbreviation } = candidate;
-    const word = words[at];
-    const markOffset = findFinalMark(word);
-    const closers = word.slice(markOffset + 1) + (next > at + 1 ? words[next - 1] : '');
-    const isQuoted = QUOTE.test(closers);
+    const last = word(at);
+    const markOffset = findFinalMark(last);
+    const closers = last.slice(markOffset + 1) + (next > at + 1 ? word(next - 1) : '');
+    const isQuoted = closers !== '' && QUOTE.test(closers);
     const following = findNextWord(passage, next);
-    const kind = firstKind(words[following]);
+    const kind = firstKind(word(following));
 
-    if (gaps[next] === GAP.none && closers !== '' && JAPANESE_QUOTATIVE.test(words[next])) {
+    if (gaps[next] === GAP.none && closers !== '' && JAPANESE_QUOTATIVE.test(word(next))) {
         return false;
     }
 
@@ -83,7 +83,7 @@ export function endsSentence(passage, candidate, next) {
         return true;
     }
 
-    if (kind === 0 || (at === start && LIST_NUMBER.test(word)) || (!isQuoted && closers !== '' && EDITORIAL_MARK.test(word))) {
+    if (kind === 0 || (at === start && LIST_NUMBER.test(last)) || (!isQuoted && closers !== '' && EDITORIAL_MARK.test(last))) {
         return false;
     }
 
@@ -96,7 +96,7 @@ export function endsSentence(passage, candidate, next) {
     }
 
     if (abbreviation === ABBREVIATION.ambiguous) {
-        return kind === KIND.upper && (isQuoted || isOpeningWord(words[following]) || /^(?:etc|&?c)\.$/.test(word));
+        return kind === KIND.upper && (isQuoted || isOpeningWord(word(following)) || /^(?:etc|&c)\.$/.test(last));
     }
 
     return !(isQuoted && mark !== MARK.dot && namesTheSpeaker(passage, following));

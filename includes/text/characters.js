@@ -6,7 +6,7 @@ export const INVISIBLE = '\\u034F\\u115F\\u1160\\u17B4\\u17B5\\u180B-\\u180F\\u2
 
 // The first match wins. `ideograph` is Han and kana, the scripts that are cut into runs.
 const PATTERNS = [
-    [KIND.attached, new RegExp(`[\\p{M}\\u309B\\u309C\\uFF9E\\uFF9F${INVISIBLE}]`, 'u')],
+    [KIND.attached, new RegExp(`[\\p{M}\\uDC00-\\uDFFF\\u309B\\u309C\\uFF9E\\uFF9F${INVISIBLE}]`, 'u')],
     [KIND.punctuation, /\p{P}/u],
     [KIND.ideograph, /[\u3005-\u3007\u3041-\u30FF\u31F0-\u31FF\u3400-\u4DBF\u4E00-\u9FFF\uF900-\uFAFF\uFF66-\uFF9D\u{20000}-\u{323AF}]/u],
     // Georgian letters count as lower case in Unicode, but its sentences have no capitals.
@@ -27,20 +27,19 @@ function classify(codePoint) {
 
 /** The kind of the character at an offset. The second half of a surrogate pair is `attached`; past the end is 0. */
 export function kindAt(text, offset) {
-    const codePoint = text.codePointAt(offset);
-
-    if (codePoint === undefined) {
+    if (offset >= text.length) {
         return 0;
     }
+
+    const codePoint = text.codePointAt(offset);
 
     if (codePoint > 0xFFFF) {
         return classify(codePoint);
     }
 
-    return known[codePoint] ||= isLowSurrogate(codePoint) ? KIND.attached : classify(codePoint);
+    return known[codePoint] ||= classify(codePoint);
 }
 
-export const isLowSurrogate = code => code >= 0xDC00 && code <= 0xDFFF;
 export const isAlphanumeric = kind => kind >= KIND.upper && kind <= KIND.digit;
 
 /** The offset of the first letter or digit from `from` on, or the text's length if there is none. */

@@ -14,11 +14,10 @@ export const HUNDREDTHS = [100, 130, 150, 195, 200, 260];
 /** A pace code is one of the pauses, plus `long` for a long word. */
 export const PACE = { none: 0, long: 1, clause: 2, stop: 4 };
 
-const FIRST_LETTER = 'A'.charCodeAt(0);
+// A word's link and pace are stored as one character. None of the 30 needs an escape in JSON.
+const FIRST_CODE = '0'.charCodeAt(0);
 
-/** What is written before a word, by `link * HUNDREDTHS.length + pace`. Most words need only the space. */
-export const PREFIXES = Array.from(
-    { length: Object.keys(LINK).length * HUNDREDTHS.length },
-    (_, code) => code === 0 ? ' ' : `\t${String.fromCharCode(FIRST_LETTER + code + (code > 25 ? 6 : 0))}`
-);
-export const ANY_PREFIX = /( |\t.)/;
+export const toCode = (link, pace) => FIRST_CODE + link * HUNDREDTHS.length + pace;
+export const linkIn = code => Math.floor((code - FIRST_CODE) / HUNDREDTHS.length);
+export const paceIn = code => (code - FIRST_CODE) % HUNDREDTHS.length;
+export const isCode = code => code >= FIRST_CODE && linkIn(code) <= LINK.paragraph;

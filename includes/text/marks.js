@@ -1,8 +1,10 @@
-import { isAlphanumeric, isLowSurrogate, KIND, kindAt } from './characters.js';
+import { isAlphanumeric, KIND, kindAt } from './characters.js';
 import { PACE } from './format.js';
 
 /** The mark that a word ends in. From `dot` up they can end a sentence, and `fullStop` does whatever follows. */
 export const MARK = { none: 0, clause: 1, dot: 2, ellipsis: 3, exclamation: 4, fullStop: 5 };
+
+export const LONGEST_SHORT_WORD = 8;
 
 const MARKS = new Map([
     [MARK.clause, ',;:，、；：､﹐﹑﹔﹕،؛\u0387՝፣፤፥፦၊៖᠂'],
@@ -12,7 +14,6 @@ const MARKS = new Map([
     [MARK.fullStop, '。｡．！？﹒﹖﹗؟۔।॥։׃።፧။។៕།᠃᙮']
 ].flatMap(([mark, characters]) => [...characters].map(character => [character, mark])));
 
-const LONGEST_SHORT_WORD = 8;
 const LONGEST_FOOTNOTE = 20;
 const FOOTNOTE = /\[(?:[\d,–-]+|[a-z])\]$/i;
 const GREEK = /[\u0370-\u03FF\u1F00-\u1FFF]/;
@@ -53,37 +54,30 @@ export function finalMark(word) {
     return character === '.' && word[offset - 1] === '.' ? MARK.ellipsis : markOfCharacter(character);
 }
 
-function isLong(word) {
-    let start = 0;
-    let end = word.length;
-    let codePoints = 0;
+/** Whether the word from `from` to `to` in a text has more than eight code points, without the punctuation around it. */
+export function isLong(text, from, to) {
+    let start = from;
+    let end = to;
 
-    while (end > 0 && kindAt(word, end - 1) === KIND.punctuation) {
+    while (end > start && kindAt(text, end - 1) === KIND.punctuation) {
         end--;
     }
 
-    while (start < end && kindAt(word, start) === KIND.punctuation) {
+    while (start < end && kindAt(text, start) === KIND.punctuation) {
         start++;
     }
 
-    if (end - start <= LONGEST_SHORT_WORD) {
-        return false;
+    for (let count = 0; count < LONGEST_SHORT_WORD && start < end; count++) {
+        start += text.codePointAt(start) > 0xFFFF ? 2 : 1;
     }
 
-    for (let offset = start; offset < end && codePoints <= LONGEST_SHORT_WORD; offset++) {
-        codePoints += isLowSurrogate(word.charCodeAt(offset)) ? 0 : 1;
-    }
-
-    return codePoints > LONGEST_SHORT_WORD;
+    return start < end;
 }
 
-/** The pace code of a word that pauses for `mark`. */
-export function paceOf(word, mark) {
-    const length = word.length > LONGEST_SHORT_WORD && isLong(word) ? PACE.long : PACE.none;
-
+export function pauseOf(mark) {
     if (mark === MARK.none) {
-        return length;
+        return PACE.none;
     }
 
-    return length + (mark === MARK.clause ? PACE.clause : PACE.stop);
+    return mark === MARK.clause ? PACE.clause : PACE.stop;
 }

@@ -1,32 +1,10 @@
 import { createBodyWriter } from './bodyWriter.js';
-import { LINK } from './format.js';
-import { paceOf } from './marks.js';
+import { splitPassages } from './passage.js';
 import { findSentences } from './sentences.js';
-import { GAP, splitWords, WORDS_A_STEP } from './words.js';
+import { tidy } from './tidy.js';
+import { splitWords } from './words.js';
 
-const PASSES = 3;
-
-function linkOf(gap, startsSentence) {
-    if (gap === GAP.none) {
-        return startsSentence ? LINK.joinedSentence : LINK.joined;
-    }
-
-    if (gap === GAP.paragraph) {
-        return LINK.paragraph;
-    }
-
-    return startsSentence ? LINK.sentence : LINK.space;
-}
-
-function* writeWords(writer, { words, gaps }, { starts, marks }) {
-    for (let index = 0; index < words.length; index++) {
-        writer.addWord(words[index], linkOf(gaps[index], starts[index]), paceOf(words[index], marks[index]));
-
-        if ((index + 1) % WORDS_A_STEP === 0) {
-            yield index / words.length;
-        }
-    }
-}
+const PASSES = 4;
 
 /** `prepareBody` as a generator that yields the fraction done after each small slice of work. */
 export function* prepareBodyInSteps(sections, { language = null } = {}) {
@@ -47,16 +25,16 @@ export function* prepareBodyInSteps(sections, { language = null } = {}) {
         return step.value;
     }
 
-    for (const { title, text } of sections) {
-        const passage = yield* pass(text, splitWords(text));
-        const sentences = yield* pass(text, findSentences(passage));
+    for (const section of sections) {
+        writer.startChapter(section.title);
 
-        if (passage.words.length > 0) {
-            writer.startChapter(title);
+        for (const text of splitPassages(section.text)) {
+            const tidied = yield* pass(text, tidy(text));
+            const passage = yield* pass(text, splitWords(tidied));
+            const sentences = yield* pass(text, findSentences(passage));
+
+            yield* pass(text, writer.addPassage(passage, sentences));
         }
-
-        yield* pass(text, writeWords(writer, passage, sentences));
-        yield total > 0 ? done / total : 1;
     }
 
     return writer.finish();
