@@ -11,9 +11,10 @@ const EMPTY_ELEMENTS = new Set('area base br col embed hr img input link meta pa
 
 // Fed in after the file. If it does not come out as a tag, an unclosed comment, quote or script has swallowed the text.
 const END_TAG = 'end-of-file';
-// What an attribute's value and name look like when a lost quote or a bare "<" has made text part of a tag.
-const SWALLOWED_BY_VALUE = /^[^<>]*>[^<]*<[/a-z]/i;
-const SWALLOWED_BY_NAME = /.<$/;
+// A file that ends with one of these open was cut short.
+const OUTER_ELEMENTS = ['package', 'head', 'body'];
+// What an attribute's value looks like when a lost quote has made text part of it.
+const SWALLOWED_TEXT = /^[^<>]*>[^<]*<[/a-z]/i;
 
 const localName = tag => tag.slice(tag.indexOf(':') + 1).toLowerCase();
 const ignore = () => {};
@@ -82,7 +83,7 @@ export function* walkMarkup(markup, visitor) {
 
     function endStartTag(selfClosing) {
         if (tag === END_TAG) {
-            complete = started;
+            complete ||= started && !OUTER_ELEMENTS.some(nesting.isOpen);
         } else if (selfClosing || EMPTY_ELEMENTS.has(tag)) {
             nesting.empty(tag, attributes);
         } else {
@@ -105,7 +106,7 @@ export function* walkMarkup(markup, visitor) {
     }
 
     function endAttribute() {
-        if (SWALLOWED_BY_VALUE.test(value) || SWALLOWED_BY_NAME.test(attribute)) {
+        if (SWALLOWED_TEXT.test(value) || attribute.includes('<')) {
             throw unreadable(`a <${tag}> tag runs on into the text`);
         }
         attributes[attribute] ??= entities.inAttribute(value);

@@ -51,6 +51,13 @@ export function createPageVisitor(flow, { starts, language }) {
         touching = false;
     }
 
+    /** With crossed tags, as in <b><p>W</b>ord</p>, the paragraph lasts until its own end tag. */
+    function endParagraph(endTag) {
+        if (BLOCKS.has(endTag)) {
+            breakParagraph();
+        }
+    }
+
     function meetAnchor(id) {
         if (id && unmet.has(id)) {
             flow.startSection(unmet.get(id).title, { inLine: inHeading });
@@ -59,10 +66,11 @@ export function createPageVisitor(flow, { starts, language }) {
     }
 
     function openHeading(name) {
+        const isMain = name === 'h1' || name === 'h2';
         const mark = flow.mark();
 
-        // A subtitle straight after a heading starts nothing.
-        if (!starts && name <= 'h2' && mark.length !== headingEnd) {
+        // A subtitle straight after a main heading starts nothing.
+        if (!starts && isMain && mark.length !== headingEnd) {
             flow.startSection('');
         }
         inHeading = true;
@@ -72,7 +80,7 @@ export function createPageVisitor(flow, { starts, language }) {
 
             if (title) {
                 flow.nameSection(title, mark, HEADING_REACH);
-                headingEnd = flow.mark().length;
+                headingEnd = isMain ? flow.mark().length : -1;
             }
         };
     }
@@ -83,13 +91,10 @@ export function createPageVisitor(flow, { starts, language }) {
         if (name === 'pre') {
             depths.pre += 1;
 
-            return () => {
-                depths.pre -= 1;
-                breakParagraph();
-            };
+            return inTurn(() => depths.pre -= 1, endParagraph);
         }
 
-        return HEADING.test(name) ? inTurn(openHeading(name), breakParagraph) : breakParagraph;
+        return HEADING.test(name) ? inTurn(openHeading(name), endParagraph) : endParagraph;
     }
 
     /** Text is taken back only at the element's own end tag, so one that was never closed cannot take the chapter with it. */
