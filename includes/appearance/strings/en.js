@@ -59,6 +59,99 @@ export default {
         atLimit: 'Speech is at its limit',
         failed: 'Speech stopped working'
     },
+    actions: {
+        back: 'Back',
+        cancel: 'Cancel',
+        save: 'Save'
+    },
+    library: {
+        title: 'Library',
+        search: 'Search by title or author',
+        clearSearch: 'Clear search',
+        filters: { all: 'All', books: 'Books', poems: 'Poems', fables: 'Fables', imports: 'My imports' },
+        kinds: { book: 'Book', poem: 'Poem', fable: 'Fable', article: 'Article', note: 'Note' },
+        noImports: 'Share text or add an EPUB to start.',
+        noMatches: 'Nothing matches. Try another word or filter.',
+        noWorks: 'Nothing here. Restore hidden works in Settings, or tap + to import.',
+        allHidden: 'Restore books on your phone.',
+        missing: 'Missing from this build: %{titles}.',
+        unreadable: {
+            one: 'One saved record is damaged and was skipped.',
+            other: '%{count} saved records are damaged and were skipped.'
+        }
+    },
+    import: {
+        title: 'Import',
+        pick: 'Pick EPUB file',
+        paste: 'Paste from clipboard',
+        hint: 'You can also share text or an EPUB from another app.',
+        working: 'Counting the words…',
+        discardTitle: 'Discard this import?',
+        discardText: 'It has not been saved to your library.',
+        discard: 'Discard',
+        keep: 'Keep editing'
+    },
+    document: {
+        details: 'Details',
+        title: 'Title',
+        titleMissing: 'Enter a title.',
+        words: { one: '%{number} word', other: '%{number} words' },
+        time: '%{time} at %{speed}',
+        progress: '%{percent} read',
+        chapters: 'Chapters',
+        current: 'You are here',
+        read: 'Read',
+        rename: 'Rename',
+        restart: 'Restart from beginning',
+        hide: 'Hide',
+        delete: 'Delete',
+        deleteTitle: 'Delete this text?',
+        deleteText: '“%{title}” and your place in it will be removed from this phone and your watch.'
+    },
+    settings: {
+        title: 'Settings',
+        reading: 'Reading',
+        speed: 'Default speed',
+        shortSpeed: 'Speed',
+        mode: 'Default mode',
+        punctuationPause: 'Pause on punctuation',
+        easeIn: 'Ease in',
+        easeInHint: 'Start a little slower after each pause',
+        tts: 'Text-to-speech',
+        voice: 'Voice',
+        automaticVoice: 'Automatic',
+        engine: 'Speech engine',
+        engineReady: 'Ready',
+        appearance: 'Appearance',
+        fontSize: 'Font size',
+        fontSample: 'Sample',
+        smaller: 'Smaller text',
+        larger: 'Larger text',
+        theme: 'Theme',
+        themes: { system: 'System', light: 'Light', dark: 'Dark' },
+        watch: 'Watch',
+        hidden: 'Hidden works',
+        noneHidden: 'Works that you hide wait here to be restored.',
+        restore: 'Restore',
+        restoreWork: 'Restore %{title}'
+    },
+    link: {
+        watch: { connected: 'Watch connected', disconnected: 'Watch not connected' },
+        phone: { connected: 'Phone connected', disconnected: 'Phone not connected' },
+        pending: { one: '1 change waiting', other: '%{count} changes waiting' },
+        upToDate: 'Up to date',
+        syncNow: 'Sync now',
+        transferring: 'Transferring…'
+    },
+    about: {
+        title: 'About',
+        version: 'Version %{version}',
+        privacy: 'No ads, accounts or tracking. Your texts stay on your own devices.',
+        credits: 'Credits',
+        texts: 'The novels, poems and fables are in the public domain in the United States, and come from Project Gutenberg. Aesop is in the translation by V. S. Vernon Jones.',
+        font: 'The reading font is Atkinson Hyperlegible Next, from the Braille Institute, under the SIL Open Font License 1.1.',
+        licences: 'Open-source licences'
+    },
     trouble: {
         unexpected: 'Something went wrong. Your place is kept.',
         toLibrary: 'Back to Library',
@@ -80,6 +173,8 @@ export default {
         noWords: 'There are no words in this text.',
         notUtf8: 'This text file is not in UTF-8. Save it as UTF-8 and try again.',
         clipboardEmpty: 'Clipboard is empty.',
+        clipboardFailed: 'The clipboard could not be read. Allow pasting and try again.',
+        nothingShared: 'Nothing readable was shared. Share the text itself or an EPUB file.',
         bareLink: 'This is only a link. Open the article, select its text and share that instead.'
     }
 };

@@ -59,6 +59,99 @@ export default {
         atLimit: 'La voz está al límite',
         failed: 'La voz ha fallado'
     },
+    actions: {
+        back: 'Volver',
+        cancel: 'Cancelar',
+        save: 'Guardar'
+    },
+    library: {
+        title: 'Biblioteca',
+        search: 'Buscar por título o autor',
+        clearSearch: 'Borrar la búsqueda',
+        filters: { all: 'Todo', books: 'Libros', poems: 'Poemas', fables: 'Fábulas', imports: 'Mis textos' },
+        kinds: { book: 'Libro', poem: 'Poema', fable: 'Fábula', article: 'Artículo', note: 'Nota' },
+        noImports: 'Comparte un texto o añade un EPUB para empezar.',
+        noMatches: 'No hay resultados. Prueba con otra palabra u otro filtro.',
+        noWorks: 'Aquí no hay nada. Restaura obras ocultas en Ajustes o toca + para importar.',
+        allHidden: 'Restaura libros en tu teléfono.',
+        missing: 'Faltan en esta versión: %{titles}.',
+        unreadable: {
+            one: 'Un registro guardado está dañado y se omitió.',
+            other: '%{count} registros guardados están dañados y se omitieron.'
+        }
+    },
+    import: {
+        title: 'Importar',
+        pick: 'Elegir archivo EPUB',
+        paste: 'Pegar del portapapeles',
+        hint: 'También puedes compartir un texto o un EPUB desde otra app.',
+        working: 'Contando las palabras…',
+        discardTitle: '¿Descartar este texto?',
+        discardText: 'Aún no se ha guardado en tu biblioteca.',
+        discard: 'Descartar',
+        keep: 'Seguir editando'
+    },
+    document: {
+        details: 'Detalles',
+        title: 'Título',
+        titleMissing: 'Escribe un título.',
+        words: { one: '%{number} palabra', other: '%{number} palabras' },
+        time: '%{time} a %{speed}',
+        progress: '%{percent} leído',
+        chapters: 'Capítulos',
+        current: 'Estás aquí',
+        read: 'Leer',
+        rename: 'Renombrar',
+        restart: 'Empezar de nuevo',
+        hide: 'Ocultar',
+        delete: 'Eliminar',
+        deleteTitle: '¿Eliminar este texto?',
+        deleteText: '«%{title}» y tu posición se eliminarán de este teléfono y de tu reloj.'
+    },
+    settings: {
+        title: 'Ajustes',
+        reading: 'Lectura',
+        speed: 'Velocidad predeterminada',
+        shortSpeed: 'Velocidad',
+        mode: 'Modo predeterminado',
+        punctuationPause: 'Pausa en la puntuación',
+        easeIn: 'Arranque suave',
+        easeInHint: 'Empieza algo más lento tras cada pausa',
+        tts: 'Texto a voz',
+        voice: 'Voz',
+        automaticVoice: 'Automática',
+        engine: 'Motor de voz',
+        engineReady: 'Listo',
+        appearance: 'Apariencia',
+        fontSize: 'Tamaño de letra',
+        fontSample: 'Ejemplo',
+        smaller: 'Letra más pequeña',
+        larger: 'Letra más grande',
+        theme: 'Tema',
+        themes: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
+        watch: 'Reloj',
+        hidden: 'Obras ocultas',
+        noneHidden: 'Las obras que ocultes se podrán restaurar aquí.',
+        restore: 'Restaurar',
+        restoreWork: 'Restaurar %{title}'
+    },
+    link: {
+        watch: { connected: 'Reloj conectado', disconnected: 'Reloj no conectado' },
+        phone: { connected: 'Teléfono conectado', disconnected: 'Teléfono no conectado' },
+        pending: { one: '1 cambio pendiente', other: '%{count} cambios pendientes' },
+        upToDate: 'Todo al día',
+        syncNow: 'Sincronizar ahora',
+        transferring: 'Transfiriendo…'
+    },
+    about: {
+        title: 'Acerca de',
+        version: 'Versión %{version}',
+        privacy: 'Sin anuncios, cuentas ni rastreo. Tus textos se quedan en tus dispositivos.',
+        credits: 'Créditos',
+        texts: 'Las novelas, los poemas y las fábulas son de dominio público en Estados Unidos y proceden del Proyecto Gutenberg. Esopo va en la traducción al inglés de V. S. Vernon Jones.',
+        font: 'La letra de lectura es Atkinson Hyperlegible Next, del Braille Institute, con licencia SIL Open Font License 1.1.',
+        licences: 'Licencias de código abierto'
+    },
     trouble: {
         unexpected: 'Algo salió mal. Tu posición se conserva.',
         toLibrary: 'Ir a la biblioteca',
@@ -80,6 +173,8 @@ export default {
         noWords: 'Este texto no tiene palabras.',
         notUtf8: 'Este archivo de texto no está en UTF-8. Guárdalo como UTF-8 y vuelve a intentarlo.',
         clipboardEmpty: 'El portapapeles está vacío.',
+        clipboardFailed: 'No se pudo leer el portapapeles. Permite pegar y vuelve a intentarlo.',
+        nothingShared: 'No se compartió nada legible. Comparte el propio texto o un archivo EPUB.',
         bareLink: 'Esto es solo un enlace. Abre el artículo, selecciona su texto y compártelo.'
     }
 };

@@ -1,0 +1,76 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { t } from '../../includes/appearance/strings';
+import { SPACE } from '../../includes/appearance/theme';
+import { useImport } from '../../includes/state/useImport';
+import PillButton from '../common/PillButton';
+import Meter from './Meter';
+import { ScrollPage } from './Page';
+import Question from './Question';
+import QuietText from './QuietText';
+import Section from './Section';
+import TitleField, { isTitle } from './TitleField';
+import Warning from './Warning';
+import WordCount from './WordCount';
+
+export default function ImportScreen({ navigation, route }) {
+    const { draft, progress, refusal, savedId, isSaving, saveError, pick, paste, setTitle, save } = useImport(route.params?.share);
+    const [wayOut, setWayOut] = useState(null);
+    const isWorking = progress !== null;
+    const choice = { mode: 'contained-tonal', disabled: isSaving };
+
+    usePreventRemove(draft !== null && savedId === null, ({ data }) => !isSaving && setWayOut(data.action));
+
+    useEffect(() => {
+        if (savedId) {
+            navigation.replace('Document', { id: savedId });
+        }
+    }, [savedId, navigation]);
+
+    // The draft comes first, where the keyboard cannot cover it.
+    return (
+        <ScrollPage title={t('import.title')}>
+            {isWorking && (
+                <Section title={t('import.working')}>
+                    <Meter fraction={progress} label={t('import.working')} />
+                </Section>
+            )}
+            {draft && !isWorking && (
+                <Section>
+                    <TitleField value={draft.title} onChangeText={setTitle} onSubmit={save} />
+                    <View style={styles.facts}>
+                        {Boolean(draft.author) && <QuietText numberOfLines={2}>{draft.author}</QuietText>}
+                        <WordCount document={draft} />
+                    </View>
+                    <Warning text={saveError} />
+                    <PillButton loading={isSaving} disabled={!isTitle(draft.title)} onPress={save}>{t('actions.save')}</PillButton>
+                </Section>
+            )}
+            <Section>
+                <PillButton {...choice} icon='book-open-page-variant-outline' onPress={pick}>{t('import.pick')}</PillButton>
+                <PillButton {...choice} icon='clipboard-text-outline' onPress={paste}>{t('import.paste')}</PillButton>
+                {!isWorking && <Warning text={refusal} />}
+                <QuietText style={styles.hint}>{t('import.hint')}</QuietText>
+            </Section>
+            {wayOut && (
+                <Question
+                    title={t('import.discardTitle')}
+                    cancel={t('import.keep')}
+                    confirm={t('import.discard')}
+                    onCancel={() => setWayOut(null)}
+                    onConfirm={() => navigation.dispatch(wayOut)}
+                >
+                    <Text variant='bodyMedium'>{t('import.discardText')}</Text>
+                </Question>
+            )}
+        </ScrollPage>
+    );
+}
+
+const styles = StyleSheet.create({
+    facts: { gap: SPACE.sm, paddingVertical: SPACE.xs },
+    hint: { paddingTop: SPACE.xs, textAlign: 'center' }
+});

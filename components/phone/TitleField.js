@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { HelperText, TextInput } from 'react-native-paper';
+
+import { t } from '../../includes/appearance/strings';
+import { MAX_TITLE_LENGTH } from '../../includes/library/schemas';
+
+export const isTitle = text => text.trim() !== '';
+
+export default function TitleField({ value, onSubmit, ...props }) {
+    const isValid = isTitle(value);
+
+    return (
+        <View>
+            <TextInput
+                mode='outlined'
+                label={t('document.title')}
+                accessibilityLabel={t('document.title')}
+                value={value}
+                error={!isValid}
+                maxLength={MAX_TITLE_LENGTH}
+                returnKeyType='done'
+                onSubmitEditing={() => isValid && onSubmit()}
+                {...props}
+            />
+            {!isValid && <HelperText type='error' role='alert'>{t('document.titleMissing')}</HelperText>}
+        </View>
+    );
+}

@@ -1,0 +1,76 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { t } from '../appearance/strings';
+import { clock } from '../device/clock';
+import { ImportRefusal } from '../library/ImportRefusal';
+import { MAX_TITLE_LENGTH } from '../library/schemas';
+import { fromClipboard, fromPicker, fromShare } from './importSources';
+import { useSaving } from './useSaving';
+import { useServices } from './useServices';
+
+const SLICE_MS = 30;
+
+/** Turns a source into a draft and saves it. `progress` is null unless work is under way. A refusal keeps the earlier draft. */
+export function useImport(share) {
+    const { library, turns } = useServices();
+    const saving = useSaving();
+    const latestJob = useRef(null);
+    const [draft, setDraft] = useState(null);
+    const [progress, setProgress] = useState(null);
+    const [refusal, setRefusal] = useState(null);
+    const [savedId, setSavedId] = useState(null);
+
+    const prepare = useCallback(async source => {
+        const job = {};
+        let sliceStart = clock.now();
+
+        async function onProgress(fraction) {
+            if (latestJob.current !== job) {
+                throw new Error('This import was abandoned.');
+            }
+            if (clock.now() - sliceStart >= SLICE_MS) {
+                setProgress(fraction);
+                await turns.take();
+                sliceStart = clock.now();
+            }
+        }
+
+        latestJob.current = job;
+
+        const outcome = await source(onProgress).then(
+            result => ({ result }),
+            error => ({ code: error instanceof ImportRefusal ? error.code : 'unreadable' })
+        );
+
+        if (latestJob.current === job) {
+            setProgress(null);
+            setRefusal(outcome.code ? t(`refusals.${outcome.code}`) : null);
+            if (outcome.result) {
+                setDraft({ ...outcome.result, title: outcome.result.title.slice(0, MAX_TITLE_LENGTH) });
+            }
+        }
+    }, [turns]);
+
+    useEffect(() => {
+        if (share) {
+            prepare(fromShare(share));
+        }
+
+        return () => {
+            latestJob.current = null;
+        };
+    }, [share, prepare]);
+
+    return {
+        draft,
+        progress,
+        refusal,
+        savedId,
+        isSaving: saving.isSaving,
+        saveError: saving.error,
+        pick: () => prepare(fromPicker),
+        paste: () => prepare(fromClipboard),
+        setTitle: title => setDraft({ ...draft, title }),
+        save: () => savedId === null && saving.attempt(async () => setSavedId((await library.addDocument(draft)).id))
+    };
+}
