@@ -11,8 +11,10 @@ export async function readBodyFiles(files, { id, pieces }) {
     return (await Promise.all(names.map(name => files.read(name)))).join('');
 }
 
-export async function removeFiles(files, names) {
+/** `pace`, if given, is awaited before each file: on a device, removing one holds the thread. */
+export async function removeFiles(files, names, pace) {
     for (const name of names) {
+        await pace?.();
         await files.remove(name);
     }
 }

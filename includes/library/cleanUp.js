@@ -8,11 +8,11 @@ const KINDS_OF_A_DOCUMENT = ['position', 'opened', 'document'];
  * outlives it, so whatever a kill or a full disk interrupts is finished at the next start. Nothing here rejects.
  */
 export function createCleanUp({ records, files, isDeleted }) {
-    async function afterDelete(id) {
+    async function afterDelete(id, pace) {
         const document = records.get('document', id);
 
         try {
-            await removeFiles(files, document ? [wholeName(id), ...pieceNames(id, document.pieces)] : []);
+            await removeFiles(files, document ? [wholeName(id), ...pieceNames(id, document.pieces)] : [], pace);
 
             for (const kind of KINDS_OF_A_DOCUMENT) {
                 await records.drop(kind, id);
@@ -36,7 +36,7 @@ export function createCleanUp({ records, files, isDeleted }) {
     async function atStart() {
         const deleted = KINDS_OF_A_DOCUMENT.flatMap(kind => records.all(kind).map(idOf).filter(isDeleted));
 
-        await Promise.all([...[...new Set(deleted)].map(afterDelete), ...records.all('adding').map(idOf).map(afterAdding)]);
+        await Promise.all([...[...new Set(deleted)].map(id => afterDelete(id)), ...records.all('adding').map(idOf).map(afterAdding)]);
     }
 
     return { afterDelete, afterAdding, atStart };

@@ -110,6 +110,10 @@ export function createLibrary({ keyValue, files, bundled, clock, newId }) {
         behind.forget('position', id);
         behind.forget('opened', id);
         view.showDeleted(id);
+    }
+
+    async function remove(id) {
+        await bury({ documentId: id, ...stamp(importOf(id)) });
         await cleanUp.afterDelete(id);
     }
 
@@ -153,7 +157,7 @@ export function createLibrary({ keyValue, files, bundled, clock, newId }) {
         addDocument: draft => inOrder(() => addDocument(draft)),
         rename: (id, title) => inOrder(() => rename(id, title)),
         setHidden: (id, hidden) => inOrder(() => setHidden(id, hidden)),
-        remove: id => inOrder(() => bury({ documentId: id, ...stamp(importOf(id)) })),
+        remove: id => inOrder(() => remove(id)),
         markOpened(id) {
             if (deviceId && view.documentOf(id)) {
                 setOpened(id, stamps.next());
@@ -161,6 +165,6 @@ export function createLibrary({ keyValue, files, bundled, clock, newId }) {
         },
         savePosition,
         updateSettings,
-        replica: createReplica({ records, behind, view, works, stamps, inOrder, damagedBodies, readBody, bury, setOpened })
+        replica: createReplica({ records, behind, view, works, stamps, inOrder, cleanUp, damagedBodies, readBody, bury, setOpened })
     };
 }

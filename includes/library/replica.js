@@ -6,7 +6,7 @@ import { isNewer } from './stamps.js';
 const KINDS = Object.keys(SHARED_SCHEMAS);
 
 /** The library as sync sees it: the saved records that both devices should hold, and the rules for taking in the other's. */
-export function createReplica({ records, behind, view, works, stamps, inOrder, damagedBodies, readBody, bury, setOpened }) {
+export function createReplica({ records, behind, view, works, stamps, inOrder, cleanUp, damagedBodies, readBody, bury, setOpened }) {
     function isShared(kind, id) {
         return kind === 'settings' ? SHARED_SETTINGS.includes(id) : KINDS.includes(kind) && (kind === 'delete' || !view.isDeleted(id));
     }
@@ -51,13 +51,14 @@ export function createReplica({ records, behind, view, works, stamps, inOrder, d
             }
         }),
 
-        delete: record => inOrder(async () => {
+        delete: (record, { pace }) => inOrder(async () => {
             if (!works.has(record.documentId) && !records.get('delete', record.documentId)) {
                 await bury(record);
+                cleanUp.afterDelete(record.documentId, pace);
             }
         }),
 
-        document: (record, pieces) => inOrder(async () => {
+        document: (record, { pieces }) => inOrder(async () => {
             const current = records.get('document', record.id);
             const winner = isNewer(record, current) ? record : current;
 
@@ -85,10 +86,13 @@ export function createReplica({ records, behind, view, works, stamps, inOrder, d
         /** Whether files under this id belong to a document, even one whose record cannot be read. */
         ownsFiles: id => records.has('document', id) && !view.isDeleted(id),
 
-        /** Resolves when the record is saved or known to be outdated. A new document comes with its number of `pieces`. */
-        async merge(kind, record, pieces) {
+        /**
+         * Resolves when the record is saved or known to be outdated. A document whose text has just been stored comes with its
+         * number of `pieces`. A deleted one's files go afterwards, at the caller's `pace`.
+         */
+        async merge(kind, record, options) {
             if (isShared(kind, idOf(record))) {
-                await mergers[kind](record, pieces);
+                await mergers[kind](record, options);
             }
         }
     };

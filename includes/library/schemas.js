@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { isSetting } from './settings.js';
 
 export const MAX_TITLE_LENGTH = 300;
+export const MAX_PIECES = 100000;
 
 // Ids become parts of keys and file names.
 export const idSchema = z.string().regex(/^[a-zA-Z0-9][\w-]{0,99}$/);
@@ -32,7 +33,7 @@ export const SHARED_SCHEMAS = {
 
 export const LIBRARY_SCHEMAS = {
     ...SHARED_SCHEMAS,
-    document: SHARED_SCHEMAS.document.extend({ pieces: countSchema.max(100000) }),
+    document: SHARED_SCHEMAS.document.extend({ pieces: countSchema.max(MAX_PIECES) }),
     opened: z.object({ documentId: idSchema, updatedAt: stampSchema }),
     adding: z.object({ documentId: idSchema }),
     device: z.object({ name: z.literal('this'), deviceId: idSchema })
