@@ -7,12 +7,21 @@ import { loosePath } from './links.js';
 import { walkMarkup } from './markup.js';
 import { unreadable } from './unreadable.js';
 import { decodeMarkup } from './utf8.js';
+import { hasExtendedZip64Record } from './zip64.js';
 
 export const MAX_UNPACKED_BYTES = 32 * 1024 * 1024;
 
 // jszip has no public way to ask for an entry's size or checksum, and keeps neither for an empty one.
 const declaredSize = file => file._data.uncompressedSize >>> 0;
 const declaredChecksum = file => file._data.crc32 ?? 0;
+
+async function loadZip(bytes) {
+    if (hasExtendedZip64Record(bytes)) {
+        throw new Error('the zip64 end record has extra data');
+    }
+
+    return JSZip.loadAsync(bytes);
+}
 
 /** Inflates a file to a list of chunks. The stream stands still during `onStep`, and stops once it passes `room` bytes. */
 function inflate(file, room, onStep) {
@@ -62,7 +71,7 @@ function* verify(file, chunks) {
 
 /** Opens a zip of markup files. Together, the files read through it may unpack to `MAX_UNPACKED_BYTES`. */
 export async function openArchive(bytes) {
-    const zip = await JSZip.loadAsync(bytes).catch(error => {
+    const zip = await loadZip(bytes).catch(error => {
         throw unreadable(error);
     });
     const byLoosePath = new Map(Object.values(zip.files).filter(file => !file.dir).map(file => [loosePath(file.name), file]));

@@ -22,6 +22,21 @@ function declareSize(bytes, path, size) {
     return zip;
 }
 
+/** Rewrites a zip's ending in zip64 form, with `extra` bytes in its end record. */
+function asZip64(bytes, extra = []) {
+    const end = Buffer.from(bytes.slice(-22));
+    const record = Buffer.concat([Buffer.from('PK\x06\x06'), Buffer.alloc(52), Buffer.from(extra)]);
+    const locator = Buffer.concat([Buffer.from('PK\x06\x07'), Buffer.alloc(16)]);
+
+    record.writeUInt32LE(record.length - 12, 4);
+    end.copy(record, 32, 10, 12);
+    end.copy(record, 40, 12, 16);
+    end.copy(record, 48, 16, 20);
+    locator.writeUInt32LE(bytes.length - 22, 8);
+
+    return Buffer.concat([bytes.slice(0, -22), record, locator, end.fill(0xFF, 8, 20)]);
+}
+
 const draftOrRefusal = bytes => importEpub(bytes).catch(error => error instanceof ImportRefusal ? null : Promise.reject(error));
 
 describe('protected or damaged', () => {
@@ -48,7 +63,7 @@ describe('protected or damaged', () => {
         ['no container', { files: { 'META-INF/container.xml': null } }],
         ['a container that names nothing', { files: { 'META-INF/container.xml': '<container/>' } }],
         ['no package', { files: { [PACKAGE]: null } }],
-        ['a package that breaks off in its spine', { files: { [PACKAGE]: epubFiles()[PACKAGE].split('<itemref idref="chapter2"')[0] } }],
+        ['a package that breaks off', { files: { [PACKAGE]: epubFiles()[PACKAGE].split('<itemref idref="chapter2"')[0] } }],
         ['a spine item that swallows the next', { spine: '<itemref idref="chapter1" <itemref idref="chapter2"/>' }],
         ['an empty spine', { spine: '' }],
         ['only pictures', { chapters: [{ title: 'Plates', body: '<img src="a.png" alt="A gull"/><p>&nbsp;</p>' }] }]
@@ -58,8 +73,9 @@ describe('protected or damaged', () => {
 
     test('a book under DRM, an empty file, noise and a truncated zip', async () => {
         const whole = await buildEpub();
+        const truncated = [whole.slice(0, whole.length / 2), whole.slice(0, -10)];
 
-        for (const bytes of [await buildEncryptedEpub(), new Uint8Array(0), noise(5000), whole.slice(0, whole.length / 2), whole.slice(0, -10)]) {
+        for (const bytes of [await buildEncryptedEpub(), new Uint8Array(0), noise(5000), ...truncated]) {
             await expect(importEpub(bytes)).rejects.toMatchObject(refusal('unreadable'));
         }
     });
@@ -69,6 +85,13 @@ describe('protected or damaged', () => {
 
         zip.write('b', zip.indexOf('goats'));
         await expect(importEpub(zip)).rejects.toMatchObject(refusal('unreadable'));
+    });
+
+    test('a zip64 end record that points back into itself, though a plain one opens', async () => {
+        const whole = await buildEpub();
+
+        await expect(importEpub(asZip64(whole, [0, 0, 0xFA, 0xFF, 0xFF, 0xFF]))).rejects.toMatchObject(refusal('unreadable'));
+        expect((await importEpub(asZip64(whole))).wordCount).toBe(22);
     });
 
     test('a file of another size than the zip says', async () => {
