@@ -43,6 +43,11 @@ export function createFakeClock({ frameMs = 0, epoch = Date.UTC(2027, 0, 1) } = 
             return lastHandle;
         },
         clearTimeout: handle => timers.delete(handle),
+        whenDrawn(minimumMs, callback) {
+            callback(time + minimumMs);
+
+            return () => {};
+        },
         liveTimers: () => timers.size,
 
         /** Lets time pass with the thread blocked: no timer fires. */

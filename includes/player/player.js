@@ -1,0 +1,224 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createRepeater } from './repeater.js';
+import { clamp, DEFAULT_WPM } from './speed.js';
+import { chapterTarget, forwardTarget, rewindTarget } from './steering.js';
+import { createStream } from './stream.js';
+import { createTurns } from './turns.js';
+
+const LANDING_MS = 600;
+const SAVE_EVERY_WORDS = 20;
+const LONG_SEEK_WORDS = 50;
+// Reading this far from where a long jump landed makes it the reader's place; this much further drops the way back.
+const SETTLED_WORDS = 20;
+const FORGET_RETURN_WORDS = 500;
+
+const DEFAULTS = { wpm: DEFAULT_WPM, mode: 'drip', punctuationPause: true, easeIn: false, voice: null };
+const at = wordIndex => ({ wordIndex, progressIndex: wordIndex, part: 0 });
+
+/**
+ * The word-stream player: what each control does, and when the position is saved. docs/player.md has the rules.
+ *
+ * In its store, `progressIndex` is `wordIndex` about once a second, `cut` counts jumps, `jump` names the
+ * last one, and `returnTo` is the word that "Back to where I was" leads to.
+ */
+export function createPlayer({ body, clock, speech, turns = createTurns(clock), position = {}, settings = {}, onSave = () => {} }) {
+    const lastWord = body.wordCount - 1;
+    const store = createStore(() => ({
+        ...DEFAULTS,
+        ...settings,
+        ...at(position.finished ? lastWord : clamp(position.wordIndex ?? 0, 0, lastWord)),
+        status: position.finished ? 'ended' : 'idle',
+        speaking: Boolean(settings.voice),
+        speechNote: null,
+        lineWpm: 0,
+        cut: 0,
+        jump: null,
+        returnTo: null
+    }));
+    const { getState: state, setState: set } = store;
+    const place = () => ({ wordIndex: state().wordIndex, finished: state().status === 'ended' });
+    const holds = new Set();
+    const repeater = createRepeater(clock);
+    let saved = place();
+    let landingMs = 0;
+    let wordsSinceLongJump = 0;
+
+    const stream = createStream({
+        body,
+        clock,
+        speech,
+        turns,
+        store,
+        onWord(passed) {
+            wordsSinceLongJump += passed;
+            if (wordsSinceLongJump >= FORGET_RETURN_WORDS && state().returnTo !== null) {
+                set({ returnTo: null });
+            }
+        },
+        onRest: () => state().wordIndex - saved.wordIndex >= SAVE_EVERY_WORDS && save(),
+        onFinish: () => halt({ ...at(lastWord), status: 'ended' }),
+        onSpeechFailure: () => halt({ status: 'paused', speechNote: 'failed' })
+    });
+
+    function save() {
+        const now = place();
+        const hasMoved = now.wordIndex !== saved.wordIndex || now.finished !== saved.finished;
+
+        if (hasMoved) {
+            saved = now;
+            onSave(now);
+        }
+
+        return hasMoved;
+    }
+
+    /** After any change: saves a position that has settled, and lets the stream run if nothing holds it. */
+    function carryOn() {
+        if (holds.size > 0 || stream.isRunning()) {
+            return;
+        }
+
+        const landing = landingMs;
+
+        landingMs = 0;
+        save();
+        if (state().status === 'playing') {
+            stream.start(landing);
+        }
+    }
+
+    function halt(patch) {
+        stream.stop();
+        set({ progressIndex: state().wordIndex, ...patch });
+        save();
+    }
+
+    function jumpTo(index, jump, patch) {
+        stream.stop();
+        landingMs = LANDING_MS;
+        set({ ...at(index), jump, cut: state().cut + 1, status: state().status === 'ended' ? 'paused' : state().status, ...patch });
+        carryOn();
+    }
+
+    function jumpFar(index, jump) {
+        const { returnTo, wordIndex } = state();
+        const origin = returnTo !== null && wordsSinceLongJump < SETTLED_WORDS ? returnTo : wordIndex;
+
+        wordsSinceLongJump = 0;
+        jumpTo(index, jump, { returnTo: origin === index ? null : origin });
+    }
+
+    function play() {
+        if (state().status === 'idle' || state().status === 'paused') {
+            stream.easeInAgain();
+            set({ status: 'playing', speechNote: null });
+            carryOn();
+        }
+    }
+
+    const pause = () => state().status === 'playing' && halt({ status: 'paused' });
+
+    const skips = {
+        rewind: () => jumpTo(rewindTarget(body, state().wordIndex), 'rewind'),
+        forward: () => state().status !== 'ended' && jumpTo(forwardTarget(body, state().wordIndex), 'forward')
+    };
+
+    function hold(reason) {
+        holds.add(reason);
+        stream.stop();
+    }
+
+    function release(reason) {
+        if (holds.delete(reason)) {
+            carryOn();
+        }
+    }
+
+    /** For a call, a dark screen or leaving: no finger is coming off the glass to end a held control. */
+    function interrupt() {
+        repeater.stop();
+        holds.delete('skip');
+        pause();
+        save();
+    }
+
+    return {
+        store,
+        body,
+        play,
+        pause,
+        interrupt,
+        /** The stream stands still, without pausing, while any reason holds it. */
+        hold,
+        release,
+        ...skips,
+        toggle: () => (state().status === 'playing' ? pause() : play()),
+        lineReached: stream.lineReached,
+        showsInParts: stream.showsInParts,
+
+        restart() {
+            stream.easeInAgain();
+            jumpTo(0, null, { status: 'playing', returnTo: null, speechNote: null });
+        },
+
+        /** Holding a control: `direction` is 'rewind' or 'forward'. */
+        startSkipping(direction) {
+            hold('skip');
+            repeater.start(skips[direction]);
+        },
+        postponeRepeat: repeater.postpone,
+        stopSkipping() {
+            repeater.stop();
+            release('skip');
+        },
+
+        seek(wordIndex) {
+            const index = clamp(Math.round(wordIndex), 0, lastWord);
+
+            if (state().status !== 'ended' || index < lastWord) {
+                (Math.abs(index - state().wordIndex) >= LONG_SEEK_WORDS ? jumpFar : jumpTo)(index, null);
+            }
+        },
+
+        /** `step` is -1 or 1. */
+        skipChapter(step) {
+            const index = chapterTarget(body, state().wordIndex, step);
+
+            if (index !== null) {
+                jumpFar(index, 'chapter');
+            }
+        },
+
+        goBack: () => state().returnTo !== null && jumpTo(state().returnTo, 'return', { returnTo: null }),
+
+        /** Takes up a position from the other device, unless the reader is in the middle of reading here. */
+        follow({ wordIndex, finished }) {
+            const { status, cut } = state();
+
+            if (status !== 'playing') {
+                const resting = status === 'ended' ? 'paused' : status;
+
+                set({ ...at(finished ? lastWord : wordIndex), status: finished ? 'ended' : resting, cut: cut + 1, jump: null });
+                saved = place();
+            }
+        },
+
+        /** Takes any of `wpm`, `mode`, `punctuationPause`, `easeIn` and `voice` (null for silent reading). */
+        configure(patch) {
+            const before = state();
+            const { mode, voice } = { ...before, ...patch };
+            const changesVoice = voice?.identifier !== before.voice?.identifier;
+
+            if (changesVoice || (mode !== before.mode && !voice)) {
+                stream.stop();
+                // The eye needs a moment to find the word in the other layout.
+                landingMs = mode !== before.mode && before.status === 'playing' ? LANDING_MS : landingMs;
+            }
+
+            set({ ...patch, speaking: Boolean(voice), ...(changesVoice && { speechNote: null }) });
+            stream.retune();
+            carryOn();
+        }
+    };
+}
