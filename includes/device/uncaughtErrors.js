@@ -1,5 +1,3 @@
-/* global ErrorUtils */
-
 /** Hears of errors in timers and event handlers, which would otherwise close a release build. */
 export function onUncaughtError(handler) {
     const report = ErrorUtils.getGlobalHandler();

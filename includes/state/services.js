@@ -15,7 +15,8 @@ import { createVoices } from './voices';
 export function createServices() {
     const turns = createTurns(clock);
     const voices = createVoices();
-    const library = createLibrary({ keyValue, files, clock, newId: randomUUID, bundled: { works, readBody: work => readAsset(work.asset) } });
+    const bundled = { works, readBody: work => readAsset(work.asset) };
+    const library = createLibrary({ keyValue, files, bundled, clock, newId: randomUUID });
     const sync = createSync({
         role: host.isWatch ? 'watch' : 'phone',
         link: createWatchLink(),

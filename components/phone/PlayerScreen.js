@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Appbar } from 'react-native-paper';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '../../includes/appearance/strings';
+import { CONTENT_WIDTH, SPACE, TOUCH_TARGET } from '../../includes/appearance/theme';
+import { useDevice } from '../../includes/appearance/useDevice';
+import { useAwakeWhilePlaying } from '../../includes/state/useAwakeWhilePlaying';
+import { useSpeedSteps } from '../../includes/state/usePlayer';
+import Reading from '../player/Reading';
+import Stage from '../player/Stage';
+import { useSteeringKeys } from '../player/useSteeringKeys';
+import { useTextSize } from '../player/useTextSize';
+import Controls from './player/Controls';
+import Sentence from './player/Sentence';
+import StageNotices from './player/StageNotices';
+
+const SIDE_PANEL_WIDTH = 340;
+
+function Player({ player, title, onLeave }) {
+    const { width, height, isLandscape, isTablet } = useDevice();
+    const { left, right } = useSafeAreaInsets();
+    const stepSpeed = useSpeedSteps();
+    const hasSidePanel = isLandscape && !isTablet;
+    // Worked out rather than measured, so that the very first frame has the word at its right size.
+    const stageWidth = Math.min(width - left - right - (hasSidePanel ? SIDE_PANEL_WIDTH : 0), CONTENT_WIDTH);
+    const stageHeight = height * (hasSidePanel ? 0.75 : 0.45);
+    const stage = useMemo(() => ({ width: stageWidth, height: stageHeight, isRound: false }), [stageWidth, stageHeight]);
+    const size = useTextSize(player, stage);
+
+    useAwakeWhilePlaying(player);
+    useSteeringKeys(player, stepSpeed);
+
+    return (
+        <SafeAreaView style={[styles.page, hasSidePanel && styles.sideBySide]}>
+            <View style={[styles.reading, { width: stageWidth }]}>
+                <Appbar.Header mode='center-aligned' statusBarHeight={0} style={styles.header}>
+                    <Appbar.BackAction accessibilityLabel={t('player.back')} onPress={onLeave} style={styles.back} />
+                    <Appbar.Content title={title} titleStyle={styles.title} />
+                </Appbar.Header>
+                <View style={styles.reading}>
+                    <Stage player={player} stage={stage} size={size} onSpeedSteps={stepSpeed} />
+                    <Sentence player={player} width={stageWidth} size={size} />
+                    <StageNotices player={player} />
+                </View>
+            </View>
+            <ScrollView style={hasSidePanel ? styles.sidePanel : styles.footPanel} contentContainerStyle={styles.panelContent}>
+                <Controls player={player} title={title} onSpeedSteps={stepSpeed} />
+            </ScrollView>
+        </SafeAreaView>
+    );
+}
+
+export default function PlayerScreen(props) {
+    return <Reading {...props}>{reading => <Player {...reading} onLeave={props.navigation.goBack} />}</Reading>;
+}
+
+const styles = StyleSheet.create({
+    page: { flex: 1, alignItems: 'center' },
+    sideBySide: { flexDirection: 'row', alignItems: 'stretch' },
+    reading: { flex: 1 },
+    header: { backgroundColor: 'transparent' },
+    back: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
+    title: { fontSize: 18 },
+    footPanel: { flexGrow: 0, width: '100%', maxWidth: 560, maxHeight: '62%' },
+    sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
+    panelContent: { flexGrow: 1, justifyContent: 'center', padding: SPACE.md }
+});

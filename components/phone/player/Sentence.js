@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { SPACE } from '../../../includes/appearance/theme';
+import { shortened, wordsBeside } from '../../../includes/player/layout/context';
+import { LINE_HEIGHT } from '../../../includes/player/layout/fitWord';
+import { SPACE_WIDTH } from '../../../includes/player/layout/ruler';
+import { readsRightToLeft } from '../../../includes/player/layout/tape';
+import { usePlayer } from '../../../includes/state/usePlayer';
+import ReadingText from '../../player/ReadingText';
+
+const SMALLEST = 18;
+const ROW = 2;
+// Clear of the word, even when a huge token wraps.
+const SMALLEST_GAP = 40;
+
+function Side({ player, index, step, width, height, size }) {
+    const { body } = player;
+    const { colors } = useTheme();
+    const indexes = wordsBeside(body, index, step, { width: width / size, lines: Math.floor(height / (size * ROW)) });
+    const isRightToLeft = readsRightToLeft(body, { startWord: body.sentenceStart(index), endWord: body.sentenceEnd(index) });
+    const padding = at => (body.isJoined(at) ? 0 : SPACE_WIDTH * size / 2);
+    const [before, after] = isRightToLeft ? ['paddingRight', 'paddingLeft'] : ['paddingLeft', 'paddingRight'];
+
+    return (
+        <View style={[styles.side, { width, height, alignContent: step > 0 ? 'flex-start' : 'flex-end' }, isRightToLeft && styles.reversed]}>
+            {indexes.map(at => (
+                <Pressable
+                    key={at}
+                    role='link'
+                    onPress={() => player.seek(at)}
+                    style={[styles.word, { height: size * ROW, [before]: padding(at), [after]: padding(at + 1) }]}
+                >
+                    {({ pressed }) => (
+                        <ReadingText size={size} numberOfLines={1} color={pressed ? colors.primary : colors.dimmed}>
+                            {shortened(body.word(at))}
+                        </ReadingText>
+                    )}
+                </Pressable>
+            ))}
+        </View>
+    );
+}
+
+/** While paused, the sentence above and below the word. Tapping a word in it moves there. */
+export default function Sentence({ player, width, size }) {
+    const [height, setHeight] = useState(0);
+    const index = usePlayer(player, state => (state.status === 'idle' || state.status === 'paused' ? state.wordIndex : null));
+    const gap = Math.max(size * LINE_HEIGHT / 2 + SPACE.sm, SMALLEST_GAP);
+    const smallSize = Math.max(SMALLEST, Math.round(size * 0.38));
+    const side = { player, index, width: width - 2 * SPACE.xl, height: height / 2 - gap, size: smallSize };
+
+    return (
+        <View testID='player-sentence' onLayout={event => setHeight(event.nativeEvent.layout.height)} style={styles.layer}>
+            {index !== null && height > 0 && <><Side {...side} step={-1} /><Side {...side} step={1} /></>}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'space-between', pointerEvents: 'box-none' },
+    side: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'box-none' },
+    reversed: { flexDirection: 'row-reverse' },
+    word: { maxWidth: '100%', justifyContent: 'center' }
+});

@@ -1,0 +1,90 @@
+import { useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
+
+import { t } from '../../includes/appearance/strings';
+import { TOUCH_TARGET } from '../../includes/appearance/theme';
+import { onCrown } from '../../includes/device/crown';
+import { angleOfSpeed, createDialDrag, pointAtAngle } from '../../includes/player/dial';
+import { MAX_WPM, MIN_WPM } from '../../includes/player/speed';
+import SpeedButton from './SpeedButton';
+import TouchArea from './TouchArea';
+import WordView from './WordView';
+
+const HUNDREDS = Array.from({ length: MAX_WPM / 100 }, (_, at) => (at + 1) * 100);
+const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
+
+function Ring({ size, wpm }) {
+    const { colors } = useTheme();
+    const knob = size * 0.042;
+    const radius = size / 2 - knob - 2;
+    const point = (speed, reach = radius) => pointAtAngle(angleOfSpeed(speed), reach);
+
+    function arcTo(speed) {
+        const isLarge = angleOfSpeed(speed) - angleOfSpeed(MIN_WPM) > 180;
+
+        return `M ${point(MIN_WPM).x} ${point(MIN_WPM).y} A ${radius} ${radius} 0 ${Number(isLarge)} 1 ${point(speed).x} ${point(speed).y}`;
+    }
+
+    return (
+        <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`} fill='none' strokeLinecap='round'>
+            <Path d={arcTo(MAX_WPM)} stroke={colors.surfaceVariant} strokeWidth={knob} />
+            <Path d={arcTo(wpm)} stroke={colors.primary} strokeWidth={knob} />
+            {HUNDREDS.map(speed => {
+                const [from, to] = [point(speed, radius - knob * 1.2), point(speed, radius - knob * 1.5)];
+
+                return <Line key={speed} x1={from.x} y1={from.y} x2={to.x} y2={to.y} stroke={colors.outline} strokeWidth={1.5} />;
+            })}
+            <Circle cx={point(wpm).x} cy={point(wpm).y} r={knob} fill={colors.onPrimary} stroke={colors.primary} strokeWidth={knob / 2} />
+        </Svg>
+    );
+}
+
+/** The speed dial, `size` dp across, with the sample stream inside it. */
+export default function SpeedDial({ size, setup: { wpm, sample, setWpm, stepBy } }) {
+    const { colors } = useTheme();
+    const tracker = useMemo(() => createDialDrag(size, setWpm), [size, setWpm]);
+    const stage = useMemo(() => ({ width: size * 0.62, height: size, isRound: false }), [size]);
+    const isRoomy = size > 240;
+
+    useEffect(() => onCrown(({ steps }) => steps !== 0 && stepBy(steps)), [stepBy]);
+
+    return (
+        <View style={{ width: size, height: size }}>
+            <TouchArea
+                testID='speed-dial'
+                tracker={tracker}
+                accessible
+                accessibilityRole='adjustable'
+                accessibilityLabel={t('player.speed')}
+                accessibilityActions={ADJUSTMENTS}
+                onAccessibilityAction={event => stepBy(event.nativeEvent.actionName === 'increment' ? 1 : -1)}
+                aria-valuemin={MIN_WPM}
+                aria-valuemax={MAX_WPM}
+                aria-valuenow={wpm}
+                aria-valuetext={t('units.speed', { wpm })}
+            >
+                <Ring size={size} wpm={wpm} />
+            </TouchArea>
+            <View style={[styles.sample, { top: size * (isRoomy ? 0.39 : 0.3) }]}>
+                <WordView testID='sample-word' player={sample} stage={stage} size={Math.round(size * 0.12)} showsCues={false} />
+            </View>
+            <View style={[styles.value, { top: size * (isRoomy ? 0.65 : 0.55) - TOUCH_TARGET / 2 }]}>
+                <SpeedButton step={-1} onStep={stepBy} mode={isRoomy ? 'contained-tonal' : undefined} />
+                <View aria-hidden style={[styles.figure, { width: size * (isRoomy ? 0.3 : 0.28) }]}>
+                    <Text allowFontScaling={false} style={[styles.number, { color: colors.primary, fontSize: size * 0.115 }]}>{wpm}</Text>
+                    <Text allowFontScaling={false} variant='labelMedium' style={{ color: colors.onSurfaceVariant }}>{t('units.wpm')}</Text>
+                </View>
+                <SpeedButton step={1} onStep={stepBy} mode={isRoomy ? 'contained-tonal' : undefined} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    sample: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+    value: { position: 'absolute', height: TOUCH_TARGET, alignSelf: 'center', flexDirection: 'row', alignItems: 'center' },
+    figure: { alignItems: 'center' },
+    number: { fontWeight: '900', marginBottom: -2, marginHorizontal: -8, userSelect: 'none' }
+});

@@ -1,0 +1,67 @@
+import { useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { RADIUS } from '../../../includes/appearance/theme';
+import { LINE_HEIGHT } from '../../../includes/player/layout/fitWord';
+import { averageWidth, readsRightToLeft } from '../../../includes/player/layout/tape';
+import { useChapter, usePlayer } from '../../../includes/state/usePlayer';
+import { useMeasured } from '../useMeasured';
+import LineTape from './LineTape';
+
+const TICK = 6;
+const FADE = 0.16;
+
+function Marker({ player, height }) {
+    const index = usePlayer(player, state => state.wordIndex);
+    const tick = <View style={[styles.tick, { backgroundColor: useTheme().colors.primary }]} />;
+
+    return <View testID='player-word' dataSet={{ index }} style={[styles.marker, { height }]}>{tick}{tick}</View>;
+}
+
+function EdgeFades({ width, height }) {
+    const { background } = useTheme().colors;
+
+    return (
+        <Svg width={width} height={height} style={styles.fades}>
+            <Defs>
+                <LinearGradient id='edges' x1='0' y1='0' x2='1' y2='0'>
+                    {[[0, 1], [FADE, 0], [1 - FADE, 0], [1, 1]].map(([offset, opacity]) => (
+                        <Stop key={offset} offset={offset} stopColor={background} stopOpacity={opacity} />
+                    ))}
+                </LinearGradient>
+            </Defs>
+            <Rect width={width} height={height} fill='url(#edges)' />
+        </Svg>
+    );
+}
+
+/** Scroll mode: one continuous line that moves past a fixed marker. */
+export default function LineView({ player, stage: { width }, size }) {
+    const { body } = player;
+    const chapter = useChapter(player);
+    const cut = usePlayer(player, state => state.cut);
+    const isRightToLeft = useMemo(() => readsRightToLeft(body, chapter), [body, chapter]);
+    const [wordWidth, probes] = useMeasured(useCallback(widthOf => averageWidth(body, chapter, widthOf), [body, chapter]));
+    const height = size * LINE_HEIGHT + 2 * TICK;
+
+    return (
+        <View aria-hidden style={styles.centre}>
+            <View style={[styles.band, { width, height }]}>
+                <LineTape key={`${cut}.${isRightToLeft}`} {...{ player, cut, width, size, wordWidth, isRightToLeft }} />
+                <EdgeFades width={width} height={height} />
+                <Marker player={player} height={height} />
+            </View>
+            {probes}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    centre: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+    band: { justifyContent: 'center', overflow: 'hidden' },
+    fades: { position: 'absolute' },
+    marker: { position: 'absolute', alignSelf: 'center', justifyContent: 'space-between' },
+    tick: { width: 2, height: TICK, borderRadius: RADIUS.pill }
+});
