@@ -1,12 +1,12 @@
-import { findAlphanumeric, KIND, kindAt } from './characters.js';
+import { findAlphanumeric, firstKind, KIND, kindAt } from './characters.js';
 import { findFinalMark } from './marks.js';
-import { ABBREVIATIONS, BEFORE_A_NUMBER, BEFORE_AN_ORDINAL, CONNECTIVES, TITLES } from './vocabulary.js';
+import { ABBREVIATIONS, AFTER_A_NUMBER, AFTER_AN_ORDINAL, BEFORE_A_NUMBER, BEFORE_AN_ORDINAL, CONNECTIVES, TITLES } from './vocabulary.js';
 
 /** A `leading` abbreviation never ends a sentence; an `ambiguous` one may. */
 export const ABBREVIATION = { none: 0, leading: 1, ambiguous: 2 };
 
 const LONGEST = 16;
-const LISTED = new Set([...TITLES, ...CONNECTIVES, ...BEFORE_A_NUMBER, ...ABBREVIATIONS]);
+const LISTED = new Set([...TITLES, ...CONNECTIVES, ...BEFORE_A_NUMBER, ...AFTER_A_NUMBER, ...ABBREVIATIONS]);
 const PLAIN_WORD = /^[a-z]{2,}$/;
 const INITIAL = /^[\p{Lu}\p{Ll}]\p{M}?$/u;
 const DOTTED = /^(?:[\p{Lu}\p{Ll}]{1,2}\.-?){1,7}[\p{Lu}\p{Ll}]$/u;
@@ -17,8 +17,6 @@ const BEFORE_LAST_PART = /^.*[-/([]/;
 
 /** A word from its first letter or digit up to its final mark. */
 export const stemOf = word => word.slice(findAlphanumeric(word), findFinalMark(word));
-
-const isCapitalised = word => kindAt(word, findAlphanumeric(word)) === KIND.upper;
 
 function classifyStem(stem, before, after) {
     const key = stem.toLowerCase();
@@ -32,13 +30,15 @@ function classifyStem(stem, before, after) {
     }
 
     // `said I.` is the pronoun; in `Albert I. Jones` and `by I. M. Pei` it is an initial.
-    if (stem === 'I' && before !== '' && !isCapitalised(before) && !INITIAL.test(stemOf(after))) {
+    if (key === 'i' && before !== '' && firstKind(before) !== KIND.upper && !INITIAL.test(stemOf(after))) {
         return ABBREVIATION.none;
     }
 
-    const isOrdinal = SMALL_NUMBER.test(stem) && BEFORE_AN_ORDINAL.has(before.toLowerCase());
+    const isUnit = AFTER_A_NUMBER.has(stem) && kindAt(before, 0) === KIND.digit && firstKind(after) === KIND.lower;
+    const isOrdinal = SMALL_NUMBER.test(stem)
+        && (BEFORE_AN_ORDINAL.has(before.toLowerCase()) || AFTER_AN_ORDINAL.has(after.toLowerCase().replace(/[.,]$/, '')));
 
-    return ABBREVIATIONS.has(key) || INITIAL.test(stem) || DOTTED.test(stem) || CLOCK_TIME.test(stem) || isOrdinal
+    return ABBREVIATIONS.has(key) || isUnit || isOrdinal || INITIAL.test(stem) || DOTTED.test(stem) || CLOCK_TIME.test(stem)
         ? ABBREVIATION.ambiguous
         : ABBREVIATION.none;
 }
@@ -47,6 +47,7 @@ function classifyStem(stem, before, after) {
 export function classifyDot(word, before, after) {
     const stem = stemOf(word);
 
+    // Nearly every dot follows a plain word.
     if (stem.length > LONGEST || (PLAIN_WORD.test(stem) && !LISTED.has(stem))) {
         return ABBREVIATION.none;
     }

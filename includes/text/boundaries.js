@@ -1,5 +1,5 @@
 import { ABBREVIATION, stemOf } from './abbreviations.js';
-import { findAlphanumeric, KIND, kindAt } from './characters.js';
+import { firstKind, KIND, kindAt } from './characters.js';
 import { finalMark, findFinalMark, MARK } from './marks.js';
 import { GAP } from './passage.js';
 import { OPENING_WORDS, SPEECH_VERBS } from './vocabulary.js';
@@ -7,16 +7,13 @@ import { OPENING_WORDS, SPEECH_VERBS } from './vocabulary.js';
 const LOOK_AHEAD = 4;
 const LONGEST_UNKNOWN_ABBREVIATION = 3;
 const QUOTE = /["'”’“‘»«›‹」』]/;
-const BRACKET = /[)\]）]/;
-const DASH = /[–—―-]/;
+const BRACKET_OR_DASH = /[)\]）–—―-]/;
 const EDITORIAL_MARK = /[([][.…?!]{1,4}[)\]]/;
 const LIST_NUMBER = /^[^\p{L}\d]{0,2}(?:\d{1,3}(?:\.\d{1,3}){0,4}|[IVX]{1,6}|[ivx]{1,6}|[A-Za-z])\.\)?$/u;
 const JAPANESE_QUOTATIVE = /^(?:と|って)/;
 const PLAIN_WORD = /^[^\p{L}]{0,3}(\p{L}{1,13})(?:['’]\p{L}{1,2})?[,:;!?]?$/u;
 const PRONOUN = /^(?:He|She|They|We|You|It|Then|And|But|So)$/;
 const LETTERS = /^[a-z]*/;
-
-const firstKind = word => kindAt(word, findAlphanumeric(word));
 
 // Passes over dashes and opening quotes that stand alone.
 function findNextWord({ word, gaps }, from) {
@@ -49,7 +46,7 @@ function namesTheSpeaker({ word, gaps }, from) {
 }
 
 function endsBeforeLowerCase({ word }, { start, at, mark, abbreviation }, closers) {
-    if (abbreviation !== ABBREVIATION.none || mark === MARK.ellipsis || QUOTE.test(closers) || BRACKET.test(closers) || DASH.test(closers)) {
+    if (abbreviation !== ABBREVIATION.none || mark === MARK.ellipsis || QUOTE.test(closers) || BRACKET_OR_DASH.test(closers)) {
         return false;
     }
 

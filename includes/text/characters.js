@@ -17,7 +17,8 @@ const PATTERNS = [
     [KIND.digit, /[\p{Nd}\p{Nl}]/u]
 ];
 
-const known = new Uint8Array(0x10000);
+// Kinds found so far, up to the last emoji. A typed array ignores writes past its end.
+const known = new Uint8Array(0x20000);
 
 function classify(codePoint) {
     const character = String.fromCodePoint(codePoint);
@@ -32,10 +33,6 @@ export function kindAt(text, offset) {
     }
 
     const codePoint = text.codePointAt(offset);
-
-    if (codePoint > 0xFFFF) {
-        return classify(codePoint);
-    }
 
     return known[codePoint] ||= classify(codePoint);
 }
@@ -52,3 +49,6 @@ export function findAlphanumeric(text, from = 0) {
 
     return offset;
 }
+
+/** The kind of a word's first letter or digit, or 0 if it has none. */
+export const firstKind = word => kindAt(word, findAlphanumeric(word));

@@ -14,6 +14,7 @@ const MARKS = new Map([
     [MARK.fullStop, '。｡．！？﹒﹖﹗؟۔।॥։׃።፧။។៕།᠃᙮']
 ].flatMap(([mark, characters]) => [...characters].map(character => [character, mark])));
 
+const LONGEST_ENDING = 64;
 const LONGEST_FOOTNOTE = 20;
 const FOOTNOTE = /\[(?:[\d,–-]+|[a-z])\]$/i;
 const GREEK = /[\u0370-\u03FF\u1F00-\u1FFF]/;
@@ -25,7 +26,9 @@ export const markOfCharacter = character => MARKS.get(character) ?? MARK.none;
 
 /** The offset of a word's final mark, looking through quotes, brackets, dashes, emoji and footnote numbers; else -1. */
 export function findFinalMark(word) {
-    for (let offset = word.length - 1; offset >= 0 && !isAlphanumeric(kindAt(word, offset)); offset--) {
+    const first = Math.max(0, word.length - LONGEST_ENDING);
+
+    for (let offset = word.length - 1; offset >= first && !isAlphanumeric(kindAt(word, offset)); offset--) {
         if (MARKS.has(word[offset]) || GREEK_MARKS.has(word[offset])) {
             return offset;
         }

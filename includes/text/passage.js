@@ -4,14 +4,25 @@ export const GAP = { none: 0, space: 1, line: 2, paragraph: 3 };
 /** How many words each pass over a passage handles before it yields. */
 export const WORDS_A_STEP = 1000;
 
-const PASSAGE_CHARACTERS = 6000;
-const PARAGRAPH_BREAK = /\n[ \t\r]{0,80}\n|\r\r(?!\n)|\u2029/g;
+const PASSAGE_CHARACTERS = 16000;
+const BLANK_LINE = /\n[ \t\r]{0,80}\n/y;
+
+function paragraphEnd(text, from) {
+    for (let offset = text.indexOf('\n', from); offset >= 0; offset = text.indexOf('\n', offset + 1)) {
+        BLANK_LINE.lastIndex = offset;
+
+        if (BLANK_LINE.test(text)) {
+            return offset;
+        }
+    }
+
+    return text.length;
+}
 
 /** Yields a text in passages of whole paragraphs, so that only one passage's words are in memory at a time. */
 export function* splitPassages(text) {
     for (let start = 0, end; start < text.length; start = end) {
-        PARAGRAPH_BREAK.lastIndex = start + PASSAGE_CHARACTERS;
-        end = PARAGRAPH_BREAK.test(text) ? PARAGRAPH_BREAK.lastIndex : text.length;
+        end = paragraphEnd(text, start + PASSAGE_CHARACTERS);
 
         yield text.slice(start, end);
     }

@@ -1,8 +1,8 @@
 import { ABBREVIATION, classifyDot } from './abbreviations.js';
 import { endsSentence } from './boundaries.js';
-import { findAlphanumeric } from './characters.js';
+import { firstKind } from './characters.js';
 import { BULLETS, nextListMarker } from './lists.js';
-import { finalMark, MARK } from './marks.js';
+import { finalMark, MARK, markOfCharacter } from './marks.js';
 import { GAP, WORDS_A_STEP } from './passage.js';
 
 const MAX_SENTENCE_WORDS = 150;
@@ -10,7 +10,7 @@ const OPENS = new RegExp(`^[\\p{Ps}\\p{Pd}\\p{Sm}“‘«‹¿¡*#${BULLETS}]`, 
 const FOOTNOTE = /^\[[\d,–-]{1,12}\]$/;
 const [LETTER_A, LETTER_Z, COMMA] = [...'az,'].map(character => character.charCodeAt(0));
 
-const hasContent = word => findAlphanumeric(word) < word.length;
+const hasContent = word => firstKind(word) !== 0;
 
 // A closing quote, a further mark, an emoji or a footnote number that stands alone belongs to the sentence before it.
 const trails = word => hasContent(word) ? word[0] === '[' && FOOTNOTE.test(word) : !OPENS.test(word);
@@ -60,9 +60,15 @@ function createSentenceFinder(passage) {
     let candidate = null;
     let listMarker = null;
 
+    function startsListItem(index, word) {
+        return word === listMarker
+            || (hasBullets && BULLETS.includes(word[0]))
+            || (word === '1.' && passage.word(index - 1).endsWith(':'));
+    }
+
     function markStart(index, word) {
         const startsParagraph = gaps[index] === GAP.paragraph;
-        let isStart = startsParagraph || (firstContent >= 0 && (word === listMarker || (hasBullets && BULLETS.includes(word[0]))));
+        let isStart = startsParagraph || (firstContent >= 0 && startsListItem(index, word));
 
         if (candidate && (isStart || !trails(word))) {
             isStart ||= endsSentence(passage, candidate, index);
@@ -90,9 +96,9 @@ function createSentenceFinder(passage) {
 
         marks[index] = mark;
 
-        if (mark === MARK.clause) {
+        if (mark === MARK.clause && markOfCharacter(word[word.length - 1]) === MARK.clause) {
             candidate = null;
-        } else if (mark !== MARK.none && firstContent >= 0 && index + 1 < length) {
+        } else if (mark > MARK.clause && firstContent >= 0 && index + 1 < length) {
             const before = index > firstContent ? passage.word(index - 1) : '';
             const abbreviation = mark === MARK.dot ? classifyDot(word, before, passage.word(index + 1)) : ABBREVIATION.none;
             const isSpacedEllipsis = candidate && word === '.';

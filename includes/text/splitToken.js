@@ -7,6 +7,7 @@ const MAY_HOLD_A_LINK = /[/@]|www\./i;
 const LINK_START = /[a-z]{2,10}:\/\/|www\.|[\w.+-]{1,64}(?:@\w|\.[a-z]{2,6}\/)/iy;
 const LINK_DELIMITER = /[/=#_]/;
 const WIDE_PUNCTUATION = /[、。〈-】！（），：；？｡､]/;
+const NUMBER_SEPARATOR = /^[，：]$/;
 const DASH = /[–—―⸺⸻]|--/;
 const OPENER = /[\p{Ps}\p{Sc}“‘«‹¿¡#@]/u;
 const OPENER_OR_CLOSER = /["'_*]/;
@@ -85,7 +86,7 @@ function breaksBetween(token, left, right, isFirstInWord) {
         return !isRange(token, left, right) && !POSSESSIVE.test(token.slice(right.start - 1, right.start + 2));
     }
 
-    return WIDE_PUNCTUATION.test(between) && !isRange(token, left, right);
+    return WIDE_PUNCTUATION.test(between) && !(NUMBER_SEPARATOR.test(between) && isRange(token, left, right));
 }
 
 /** Yields the words of a token without whitespace: it is cut after joining dashes and within Chinese and Japanese. */

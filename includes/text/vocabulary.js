@@ -11,19 +11,22 @@ export const TITLES = setOf(
 /** Always followed by more of the same sentence. */
 export const CONNECTIVES = setOf(
     'e.g eg i.e ie cf viz vs v a.k.a incl excl esp approx',
-    'z.b d.h bzw vgl ggf evtl inkl bspw sog p.ej ej av avda ул им проф т.е т.к डॉ د'
+    'z.b d.h bzw vgl ggf evtl inkl bspw sog p.ej ej av avda ул проф т.е т.к डॉ د'
 );
 
 /** Ordinary words, or abbreviations when a number follows. */
 export const BEFORE_A_NUMBER = setOf(
     `no nos n° nº art arts fig figs tab chap sec sect para par op ex col max min ref refs pop est ca circ ver vers ill tel
-    jan mar sat sun wed mon sep ps gen matt rom cor act sc son reg ann cap`
+    jan mar sat sun wed mon ps gen matt rom cor act sc son reg ann cap`
 );
+
+/** Ordinary words or symbols, or abbreviated units when a number comes before. */
+export const AFTER_A_NUMBER = setOf('in min sec hr mo mi gal cu cm mm km kg mg ml mph');
 
 /** Abbreviations that may also be the last word of a sentence. */
 export const ABBREVIATIONS = setOf(
     `etc &c al st ft jr sr jun esq bros co corp inc ltd llc plc dept univ assn assoc inst govt ave blvd rd hwy ln apt sq
-    feb apr jul aug sept oct nov dec tue tues thu thur thurs fri ed eds edn vol vols ch pp pt pts eq eqs ibid cit seq ff
+    feb apr jul aug sep sept oct nov dec tue tues thu thur thurs fri ed eds edn vol vols ch pp pt pts eq eqs ibid cit seq ff
     trans anon misc orig resp suppl abbr appt asst avg attn mfg natl intl wm chas geo thos jas robt
     lb lbs oz yd yds qt tsp tbsp hrs mins secs yr yrs wk wks doz deg ph.d calif fla conn tenn ariz okla`,
     'usw nr str abs bd jh mio mrd hrsg ud uds vd pág págs núm aprox ee uu env cie ecc enz blz гг стр руб тыс др см'
@@ -48,5 +51,6 @@ export const SPEECH_VERBS = setOf(
     insisted begged pleaded echoed ejaculated remarked retorted ask say`
 );
 
-/** German writes an ordinal with a dot, after one of these: `am 3. Oktober`. */
-export const BEFORE_AN_ORDINAL = setOf('am im vom zum zur beim der die das den dem des ihr sein ihrem seinem ihren seinen');
+/** German writes an ordinal with a dot: `im 19. Jahrhundert`, `3. Oktober`. */
+export const BEFORE_AN_ORDINAL = setOf('im vom zum zur beim der die das den dem des ihr sein ihrem seinem ihren seinen');
+export const AFTER_AN_ORDINAL = setOf('januar februar märz april mai juni juli august september oktober november dezember tag mal');
