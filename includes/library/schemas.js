@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
 import { isSetting } from './settings.js';
+import { isStamp } from './stamps.js';
 
 export const MAX_TITLE_LENGTH = 300;
 export const MAX_PIECES = 100000;
 
 // Ids become parts of keys and file names.
 export const idSchema = z.string().regex(/^[a-zA-Z0-9][\w-]{0,99}$/);
-export const stampSchema = z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/).refine(stamp => Date.parse(stamp) >= 0);
+export const stampSchema = z.string().refine(isStamp);
 export const countSchema = z.int().min(0);
 export const labelSchema = z.string().min(1).max(MAX_TITLE_LENGTH);
 

@@ -1,9 +1,11 @@
 import dayjs from 'dayjs';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-// Stamps are compared as text, which holds while the year has four digits.
-const LAST_MS = Date.UTC(9999, 11, 31);
+// Stamps are compared as text, so the year keeps to four digits. An "end of time" date is refused: nothing could outrank it.
+const LAST_MS = Date.UTC(9000, 0, 1);
+const STAMP = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
+export const isStamp = text => STAMP.test(text) && Date.parse(text) <= LAST_MS;
 export const toStamp = ms => dayjs(Math.min(ms, LAST_MS)).toISOString();
 
 /** The later stamp wins. Device ids settle a tie, the same way on both devices. */

@@ -47,6 +47,7 @@ test.each([
     ['a negative position', 'position', { wordIndex: -1 }],
     ['an id that is a path', 'position', { documentId: '../x' }],
     ['a date that does not exist', 'position', { updatedAt: '2027-13-01T00:00:00.000Z' }],
+    ['a date that no later reading could outrank', 'position', { updatedAt: '9999-12-31T23:59:59.999Z' }],
     ['a delete of a bundled work', 'delete', { documentId: 'novel' }]
 ])('%s changes nothing', async (_, type, change) => {
     const message = (await recordTraffic()).find(candidate => candidate.type === type);
