@@ -8,6 +8,7 @@ export const ABBREVIATION = { none: 0, leading: 1, ambiguous: 2 };
 const LONGEST = 16;
 const LISTED = new Set([...TITLES, ...CONNECTIVES, ...BEFORE_A_NUMBER, ...AFTER_A_NUMBER, ...ABBREVIATIONS]);
 const PLAIN_WORD = /^[a-z]{2,}$/;
+const LOOK_ALIKE = /^(?:Al|Ed)\.|°[CF]\./;
 const INITIAL = /^[\p{Lu}\p{Ll}]\p{M}?$/u;
 const DOTTED = /^(?:[\p{Lu}\p{Ll}]{1,2}\.-?){1,7}[\p{Lu}\p{Ll}]$/u;
 const CLOCK_TIME = /^[\d:.]+[ap]\.m$/i;
@@ -48,7 +49,7 @@ export function classifyDot(word, before, after) {
     const stem = stemOf(word);
 
     // Nearly every dot follows a plain word.
-    if (stem.length > LONGEST || (PLAIN_WORD.test(stem) && !LISTED.has(stem))) {
+    if (stem.length > LONGEST || (PLAIN_WORD.test(stem) && !LISTED.has(stem)) || LOOK_ALIKE.test(word)) {
         return ABBREVIATION.none;
     }
 

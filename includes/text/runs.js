@@ -3,6 +3,7 @@ import { KIND, kindAt } from './characters.js';
 const LONGEST_RUN = 4;
 const HIRAGANA = /[\u3041-\u309F]/;
 const KANA = /[\u3041-\u30FF\uFF66-\uFF9D]/;
+const NOUN_AND_PARTICLE = /[^\u3041-\u309F][はがをにへの]$/;
 const NEVER_STARTS_A_RUN = /[ぁぃぅぇぉっゃゅょゎんァィゥェォッャュョヮンヵヶー々ゝゞヽヾｧ-ｰ]/;
 
 /** The offset after the character at `offset` and whatever is attached to it. */
@@ -41,6 +42,7 @@ export function runEnd(text, start) {
 
     const clean = sizes.filter(size => !NEVER_STARTS_A_RUN.test(text.charAt(ends[size])));
     const endsPhrase = size => HIRAGANA.test(text[ends[size - 1]]) && !HIRAGANA.test(text.charAt(ends[size]));
+    const endsInParticle = size => NOUN_AND_PARTICLE.test(text.slice(start, ends[size]));
 
-    return ends[clean.find(endsPhrase) ?? clean.pop() ?? sizes.pop()];
+    return ends[clean.find(endsPhrase) ?? clean.find(endsInParticle) ?? clean.pop() ?? sizes.pop()];
 }

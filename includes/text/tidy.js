@@ -17,8 +17,8 @@ const ODD_SPACE = /[\t\xA0\u1680\u2000-\u200A\u202F\u205F\u3000]/g;
 const ODD_LINE_BREAK = /[\v\f\r\x85\u2028]/g;
 const PARAGRAPH_SEPARATOR = /\u2029/g;
 
-// Controls, soft hyphens, direction marks, word joiners, byte-order marks and stand-ins for pictures.
-const REMOVED = /[\0-\x09\x0B-\x1F\x7F-\x9F\xAD\u061C\u200E\u200F\u202A-\u202E\u2060-\u206F\uFEFF\uFFF9-\uFFFC]/g;
+// Terminal colour codes, controls, soft hyphens, direction marks, word joiners, byte-order marks and stand-ins for pictures.
+const REMOVED = /\x1B\[[\d;]{0,24}m|[\0-\x09\x0B-\x1F\x7F-\x9F\xAD\u061C\u200E\u200F\u202A-\u202E\u2060-\u206F\uFEFF\uFFF9-\uFFFC]/g;
 
 // Half a surrogate pair cannot be written to a file. Without the `u` flag, which Babel would rewrite inexactly.
 const LONE_SURROGATE = /[\uD800-\uDBFF](?![\uDC00-\uDFFF])|[\uDC00-\uDFFF](?<![\uD800-\uDBFF].)/g;

@@ -38,8 +38,8 @@ export const OPENING_WORDS = setOf(
     could despite did does during each even every finally for from furthermore had has have her here his how however i if
     in indeed instead is it its just later let many maybe meanwhile moreover most my neither nevertheless no nobody not
     nothing now of oh on once one only or other others our perhaps please she he several should since so some sometimes
-    soon still such that the their then there therefore these they this those though thus to today unfortunately was we
-    well were what when where whether which while who why with would yes yet you your`,
+    soon still such thanks that the their then there therefore these they this those though thus to today tomorrow
+    unfortunately was we well were what when where whether which while who why with would yes yesterday yet you your`,
     'aber das dann der die ein eine er es ich sie und wir ella ellos pero una yo ce elle il ils je les mais nous он она они это мы я'
 );
 

@@ -54,9 +54,20 @@ describe('shared text', () => {
     });
 
     test.each([
-        [null, 'It rained all day.'], [null, 'The word 雨 means rain.'], [null, '12 345'], ['he', 'ירד גשם כל היום'],
-        ['ja', '今日は雨です。'], ['zh', '今天下雨。'], ['ko', '비가 온다.'], ['el', 'Βρέχει σήμερα.'], ['th', 'ฝนตก'],
-        ['ar', 'هذا كتاب جميل'], ['fa', 'این یک کتاب است'], ['ru', 'Объявили, что шёл дождь.'], ['uk', 'Сьогодні дощ.'], ['hi', 'बारिश हुई।']
+        [null, 'It rained all day.'],
+        [null, 'The word 雨 means rain.'],
+        [null, '12 345'],
+        ['he', 'ירד גשם כל היום'],
+        ['ja', '今日は雨です。'],
+        ['zh', '今天下雨。'],
+        ['ko', '비가 온다.'],
+        ['el', 'Βρέχει σήμερα.'],
+        ['th', 'ฝนตก'],
+        ['ar', 'هذا كتاب جميل'],
+        ['fa', 'این یک کتاب است'],
+        ['ru', 'Объявили, что шёл дождь.'],
+        ['uk', 'Сьогодні дощ.'],
+        ['hi', 'बारिश हुई।']
     ])('has the language %s when it reads %s', async (language, text) => {
         expect(openBody((await importText(text)).stored).language).toBe(language);
     });

@@ -69,8 +69,17 @@ describe('damage', () => {
     });
 
     test.each([
-        { version: 2 }, { wordCount: 5000 }, { wordCount: '808' }, { language: 5 }, { chapters: [] }, { chapters: [null] },
-        { chapters: [[3, '']] }, { chapters: [[0, ''], [808, '']] }, { chapters: [[0, 1]] }, { offsets: null }, { sums: [0, 1, 2, 2.5, 3] }
+        { version: 2 },
+        { wordCount: 5000 },
+        { wordCount: '808' },
+        { language: 5 },
+        { chapters: [] },
+        { chapters: [null] },
+        { chapters: [[3, '']] },
+        { chapters: [[0, ''], [808, '']] },
+        { chapters: [[0, 1]] },
+        { offsets: null },
+        { sums: [0, 1, 2, 2.5, 3] }
     ])('a header with %j does not open', changes => {
         expect(() => openBody(withHeader(changes))).toThrow(DamagedBodyError);
     });

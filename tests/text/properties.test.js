@@ -5,9 +5,11 @@ import { prepareBody, prepareBodyInSteps } from '../../includes/text/prepareBody
 import { bodyOf, indexesOf } from './read.js';
 
 const FRAGMENTS = [
-    ' ', ' ', ' ', '  ', '\n', '\n\n', '\r\n', '\r', '\t', '\xA0', '\u2029', '\xAD', '\uFEFF', '\u200B', '\u200D', '\b', '\0',
-    'the', 'Tide', 'wonderfully', 'Mr.', 'U.S.', 'I', '1.', '2.', '3', '.', '.', '?', '…', ',', ':', '—', '--', '-', '“', '”', '"',
-    '(', ')', '[1]', '•', '«', '»', '今天', '雨', 'は', 'ー', '。', '「', '」', '𠮷', '😀', '\u0301', 'هذا', 'ฉัน', 'https://a.org/'
+    ...'    \n\n\r\t\xA0\u2029\xAD\uFEFF\u200B\u200D\b\0',
+    ...'I3..?…,:—-“”"()•«»雨はー。「」𠮷😀\u0301',
+    ...'the Tide wonderfully Mr. U.S. 1. 2. -- [1] 今天 هذا ฉัน https://a.org/'.split(' '),
+    '\n\n',
+    '\r\n'
 ];
 const anyText = fc.oneof(
     fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength: 600, size: 'max' }),

@@ -48,6 +48,7 @@ cases('an abbreviation can be the last word', [
 cases('a word that only looks like an abbreviation ends one', [
     'He said no.| Tom left.',
     '“Well,” said I.| Holmes smiled.',
+    'Thanks, Ed.| Tom says it is 30 °C.| Water helps.',
     'I am 25.| Tom is older.',
     'It ran at 90 km/h.| Tom gasped.'
 ]);

@@ -39,6 +39,10 @@ describe('characters', () => {
         expect(cut('\uFEFFhar\xADbour no\u2060w \u200Fשלום\u200E \u202Bbell\x07\u202C a\0b\bc wi\u200Bde')).toBe('harbour|now|שלום|bell|abc|wide');
     });
 
+    test('a terminal colour code goes whole', () => {
+        expect(cut('all \x1B[1;32mpassed\x1B[0m. [0m')).toBe('all|passed.|[0m');
+    });
+
     test('a token that draws nothing is not a word', () => {
         expect(cut('one \u200D \uFE0F \u3164 \u2800 \xAD \uFFFC two')).toBe('one|two');
     });
@@ -69,8 +73,20 @@ describe('dashes', () => {
     });
 
     test.each([
-        'mother-in-law', '1914–18', '10--20', '$5–$10', '9am–5pm', '—Yes', 'wait—”', '--force', '------', 'B——’s',
-        'https://example.org/wiki/Bose–Einstein', 'www.example.org/a--b', 'example.org/a--b', 'ann--lee@example.org'
+        'mother-in-law',
+        '1914–18',
+        '10--20',
+        '$5–$10',
+        '9am–5pm',
+        '—Yes',
+        'wait—”',
+        '--force',
+        '------',
+        'B——’s',
+        'https://example.org/wiki/Bose–Einstein',
+        'www.example.org/a--b',
+        'example.org/a--b',
+        'ann--lee@example.org'
     ])('leave %s whole', token => {
         expect(wordsOf(token)).toEqual([token]);
     });
@@ -93,6 +109,7 @@ describe('Chinese and Japanese', () => {
         ['请看https://example.org/wiki/中国历史，然后回答', '请看|https://example.org/wiki/中国历史，|然后|回答'],
         ['请看https://example.org了解详情', '请看|https://example.org|了解|详情'],
         ['私は毎朝、駅まで歩きます。', '私は|毎朝、|駅まで|歩きます。'],
+        ['天気はまだ悪い', '天気は|まだ|悪い'],
         ['𠮷𠮷𠮷𠮷', '𠮷𠮷|𠮷𠮷'],
         ['今天很好👩‍👩‍👧明天再见', '今天|很好👩‍👩‍👧|明天|再见']
     ])('cut %s into runs', (text, words) => {
