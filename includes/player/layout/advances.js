@@ -1,4 +1,4 @@
-// Written by scripts/writeAdvances.js: the reading font's characters by advance, in thousandths of an em.
+// Written by scripts/fontAdvances.js: the reading font's characters by advance, in thousandths of an em.
 /* eslint-disable @stylistic/list-style */
 export const ADVANCES = {
     0: '\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030a\u030b\u030c\u0312\u0326\u0327\u0328', 151: '\u2009', 195: '\'', 217: '˙', 249: '|¦', 252: ',',
