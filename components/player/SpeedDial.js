@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { t } from '../../includes/appearance/strings';
 import { TOUCH_TARGET } from '../../includes/appearance/theme';
@@ -12,14 +12,13 @@ import SpeedButton from './SpeedButton';
 import TouchArea from './TouchArea';
 import WordView from './WordView';
 
-const HUNDREDS = Array.from({ length: MAX_WPM / 100 }, (_, at) => (at + 1) * 100);
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function Ring({ size, wpm }) {
     const { colors } = useTheme();
     const knob = size * 0.042;
     const radius = size / 2 - knob - 2;
-    const point = (speed, reach = radius) => pointAtAngle(angleOfSpeed(speed), reach);
+    const point = speed => pointAtAngle(angleOfSpeed(speed), radius);
 
     function arcTo(speed) {
         const isLarge = angleOfSpeed(speed) - angleOfSpeed(MIN_WPM) > 180;
@@ -31,11 +30,6 @@ function Ring({ size, wpm }) {
         <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`} fill='none' strokeLinecap='round'>
             <Path d={arcTo(MAX_WPM)} stroke={colors.surfaceVariant} strokeWidth={knob} />
             <Path d={arcTo(wpm)} stroke={colors.primary} strokeWidth={knob} />
-            {HUNDREDS.map(speed => {
-                const [from, to] = [point(speed, radius - knob * 1.2), point(speed, radius - knob * 1.5)];
-
-                return <Line key={speed} x1={from.x} y1={from.y} x2={to.x} y2={to.y} stroke={colors.outline} strokeWidth={1.5} />;
-            })}
             <Circle cx={point(wpm).x} cy={point(wpm).y} r={knob} fill={colors.onPrimary} stroke={colors.primary} strokeWidth={knob / 2} />
         </Svg>
     );
@@ -78,6 +72,11 @@ export default function SpeedDial({ size, setup: { wpm, sample, setWpm, stepBy }
                 </View>
                 <SpeedButton step={1} onStep={stepBy} mode={isRoomy ? 'contained-tonal' : undefined} />
             </View>
+            {isRoomy && (
+                <View aria-hidden style={styles.ends}>
+                    {[MIN_WPM, MAX_WPM].map(end => <Text key={end} style={[styles.end, { color: colors.onSurfaceVariant }]}>{end}</Text>)}
+                </View>
+            )}
         </View>
     );
 }
@@ -85,6 +84,8 @@ export default function SpeedDial({ size, setup: { wpm, sample, setWpm, stepBy }
 const styles = StyleSheet.create({
     sample: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
     value: { position: 'absolute', height: TOUCH_TARGET, alignSelf: 'center', flexDirection: 'row', alignItems: 'center' },
+    ends: { position: 'absolute', top: '87%', width: '100%', flexDirection: 'row', justifyContent: 'space-between' },
+    end: { width: '37%', textAlign: 'center' },
     figure: { alignItems: 'center' },
     number: { fontWeight: '900', marginBottom: -2, marginHorizontal: -8, userSelect: 'none' }
 });

@@ -54,7 +54,8 @@ function paperTheme(base, { raised, ...palette }) {
         roundness: 5,
         fonts: {
             ...base.fonts,
-            ...Object.fromEntries(HEAVY_VARIANTS.map(name => [name, { ...base.fonts[name], fontWeight: '800' }]))
+            ...Object.fromEntries(HEAVY_VARIANTS.map(name => [name, { ...base.fonts[name], fontWeight: '800' }])),
+            labelLarge: { ...base.fonts.labelLarge, fontWeight: '700' }
         },
         colors: {
             ...base.colors,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { SPACE } from '../../../includes/appearance/theme';
+import { SPACE, TOUCH_TARGET } from '../../../includes/appearance/theme';
 import { shortened, wordsBeside } from '../../../includes/player/layout/context';
 import { LINE_HEIGHT } from '../../../includes/player/layout/fitWord';
 import { SPACE_WIDTH } from '../../../includes/player/layout/ruler';
@@ -15,10 +15,10 @@ const ROW = 2;
 // Clear of the word, even when a huge token wraps.
 const SMALLEST_GAP = 40;
 
-function Side({ player, index, step, width, height, size }) {
+function Side({ player, index, step, width, height, size, covered = 0 }) {
     const { body } = player;
     const { colors } = useTheme();
-    const indexes = wordsBeside(body, index, step, { width: width / size, lines: Math.floor(height / (size * ROW)) });
+    const indexes = wordsBeside(body, index, step, { width: width / size, lines: Math.floor((height - covered) / (size * ROW)) });
     const isRightToLeft = readsRightToLeft(body, { startWord: body.sentenceStart(index), endWord: body.sentenceEnd(index) });
     const padding = at => (body.isJoined(at) ? 0 : SPACE_WIDTH * size / 2);
     const [before, after] = isRightToLeft ? ['paddingRight', 'paddingLeft'] : ['paddingLeft', 'paddingRight'];
@@ -47,13 +47,14 @@ function Side({ player, index, step, width, height, size }) {
 export default function Sentence({ player, width, size }) {
     const [height, setHeight] = useState(0);
     const index = usePlayer(player, state => (state.status === 'idle' || state.status === 'paused' ? state.wordIndex : null));
+    const canGoBack = usePlayer(player, state => state.returnTo !== null);
     const gap = Math.max(size * LINE_HEIGHT / 2 + SPACE.sm, SMALLEST_GAP);
     const smallSize = Math.max(SMALLEST, Math.round(size * 0.38));
     const side = { player, index, width: width - 2 * SPACE.xl, height: height / 2 - gap, size: smallSize };
 
     return (
         <View testID='player-sentence' onLayout={event => setHeight(event.nativeEvent.layout.height)} style={styles.layer}>
-            {index !== null && height > 0 && <><Side {...side} step={-1} /><Side {...side} step={1} /></>}
+            {index !== null && height > 0 && <><Side {...side} step={-1} /><Side {...side} step={1} covered={canGoBack ? TOUCH_TARGET : 0} /></>}
         </View>
     );
 }

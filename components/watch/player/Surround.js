@@ -18,7 +18,7 @@ const JUMP_ICONS = { rewind: 'rewind', forward: 'fast-forward', chapter: 'book-o
 function Paused({ player, stage, gap, heading, showsCaptions, onLeave }) {
     const status = usePlayer(player, state => state.status);
     const { fraction, percent, timeLeft } = useProgress(player);
-    const headingTop = -gap - SENTENCE_LINE_HEIGHT - CAPTION_HEIGHT;
+    const headingTop = -gap - SENTENCE_LINE_HEIGHT - CAPTION_HEIGHT - 3;
 
     return (
         <>
@@ -70,7 +70,7 @@ export default function Surround({ player, title, stage, size, speedChange, onLe
             )}
             {speedChange && <SpeedOverlay stage={stage} change={speedChange} />}
             {jump && !speedChange && (
-                <View testID={`jump-${jump}`} style={[styles.flash, { top: isPlaying ? stage.height * 0.12 : 7 }]}>
+                <View testID={`jump-${jump}`} style={[styles.flash, { top: isPlaying ? stage.height * 0.12 : 5 }]}>
                     <Icon source={JUMP_ICONS[jump]} size={isPlaying ? 26 : 16} color={colors.primary} />
                 </View>
             )}
