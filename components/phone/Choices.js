@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
         minHeight: TOUCH_TARGET,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: SPACE.sm,
+        paddingHorizontal: 6,
         borderWidth: 1,
         borderRadius: RADIUS.pill
     }

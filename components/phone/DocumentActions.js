@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { t } from '../../includes/appearance/strings';
 import { SPACE } from '../../includes/appearance/theme';
@@ -14,13 +14,14 @@ import Warning from './Warning';
 
 function RenameQuestion({ document, onClose }) {
     const { library } = useServices();
+    const { colors } = useTheme();
     const { attempt, error } = useSaving();
     const [title, setTitle] = useState(document.title);
     const save = async () => await attempt(() => library.rename(document.id, title)) && onClose();
 
     return (
         <Question title={t('document.rename')} confirm={t('actions.save')} canConfirm={isTitle(title)} onCancel={onClose} onConfirm={save}>
-            <TitleField autoFocus value={title} onChangeText={setTitle} onSubmit={save} />
+            <TitleField autoFocus ground={colors.elevation.level3} value={title} onChangeText={setTitle} onSubmit={save} />
             <Warning text={error} />
         </Question>
     );
@@ -33,7 +34,7 @@ function DeleteQuestion({ document, onClose }) {
 
     return (
         <Question title={t('document.deleteTitle')} confirm={t('document.delete')} onCancel={onClose} onConfirm={remove}>
-            <Text variant='bodyMedium'>{t('document.deleteText', { title: document.title })}</Text>
+            <Text variant='bodyMedium'>{t('document.deleteText')}</Text>
             <Warning text={error} />
         </Question>
     );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -9,6 +8,7 @@ import { SPACE } from '../../includes/appearance/theme';
 import { useDocument } from '../../includes/state/useDocument';
 import { useShownLibrary } from '../../includes/state/useShown';
 import DocumentActions from './DocumentActions';
+import LongList from './LongList';
 import Meter from './Meter';
 import Page, { useContentPadding } from './Page';
 import QuietText from './QuietText';
@@ -27,9 +27,8 @@ function Summary({ document, progress, times }) {
                 <Text variant='headlineSmall' role='heading'>{document.title}</Text>
                 {Boolean(document.author) && <QuietText variant='bodyLarge'>{document.author}</QuietText>}
             </View>
-            <WordCount document={document}>
-                {wholeTime && <QuietText>{wholeTime}</QuietText>}
-            </WordCount>
+            <WordCount document={document} />
+            <QuietText style={styles.time}>{wholeTime}</QuietText>
             <Meter fraction={progress} label={progressText} />
             <View style={styles.progress}>
                 <Text variant='labelLarge'>{progressText}</Text>
@@ -65,11 +64,10 @@ function Details({ document, navigation }) {
     );
 
     return (
-        <FlashList
+        <LongList
             data={body?.chapters ?? []}
             renderItem={renderChapter}
             keyExtractor={chapter => String(chapter.index)}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={padding}
             ListHeaderComponent={header}
         />
@@ -92,6 +90,8 @@ export default function DocumentScreen({ navigation, route }) {
 const styles = StyleSheet.create({
     header: { gap: SPACE.lg, paddingBottom: SPACE.sm },
     summary: { gap: SPACE.md, paddingBottom: SPACE.sm },
+    // Holds its line while the text loads, so that Read does not move.
+    time: { minHeight: 20 },
     progress: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.md, marginTop: -SPACE.xs },
     heading: { paddingHorizontal: SPACE.lg },
     chapter: { marginBottom: SPACE.sm }

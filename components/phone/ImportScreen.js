@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { t } from '../../includes/appearance/strings';
 import { SPACE } from '../../includes/appearance/theme';
@@ -18,6 +18,7 @@ import WordCount from './WordCount';
 
 export default function ImportScreen({ navigation, route }) {
     const { draft, progress, refusal, savedId, isSaving, saveError, pick, paste, setTitle, save } = useImport(route.params?.share);
+    const { colors } = useTheme();
     const [wayOut, setWayOut] = useState(null);
     const isWorking = progress !== null;
     const choice = { mode: 'contained-tonal', disabled: isSaving };
@@ -40,7 +41,7 @@ export default function ImportScreen({ navigation, route }) {
             )}
             {draft && !isWorking && (
                 <Section>
-                    <TitleField value={draft.title} onChangeText={setTitle} onSubmit={save} />
+                    <TitleField ground={colors.surface} value={draft.title} onChangeText={setTitle} onSubmit={save} />
                     <View style={styles.facts}>
                         {Boolean(draft.author) && <QuietText numberOfLines={2}>{draft.author}</QuietText>}
                         <WordCount document={draft} />

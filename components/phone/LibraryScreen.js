@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FAB, Searchbar, Text, useTheme } from 'react-native-paper';
@@ -11,6 +10,7 @@ import { missingWorksNote, usePhoneShelf, useProgress, useStorageWarnings } from
 import IconAction from '../common/IconAction';
 import Choices from './Choices';
 import KindBadge from './KindBadge';
+import LongList from './LongList';
 import Page, { useContentPadding } from './Page';
 import QuietText from './QuietText';
 import Row from './Row';
@@ -49,12 +49,12 @@ export default function LibraryScreen({ navigation }) {
     const search = (
         <View style={[styles.group, pinsSearch && styles.pinned]}>
             <Searchbar
+                role='searchbox'
                 value={query}
                 onChangeText={setQuery}
                 placeholder={t('library.search')}
                 accessibilityLabel={t('library.search')}
                 searchAccessibilityLabel={t('library.search')}
-                clearAccessibilityLabel={t('library.clearSearch')}
                 autoCorrect={false}
                 right={() => query !== '' && <IconAction icon='close' label={t('library.clearSearch')} onPress={() => setQuery('')} />}
             />
@@ -77,12 +77,11 @@ export default function LibraryScreen({ navigation }) {
             action={<IconAction icon='cog-outline' label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />}
         >
             {pinsSearch && search}
-            <FlashList
+            <LongList
+                subject={`${filter} ${query}`}
                 data={documents}
                 renderItem={renderItem}
                 keyExtractor={document => document.id}
-                maintainVisibleContentPosition={{ disabled: true }}
-                keyboardShouldPersistTaps='handled'
                 keyboardDismissMode='on-drag'
                 contentContainerStyle={padding}
                 ListHeaderComponent={header}

@@ -6,7 +6,8 @@ import { MAX_TITLE_LENGTH } from '../../includes/library/schemas';
 
 export const isTitle = text => text.trim() !== '';
 
-export default function TitleField({ value, onSubmit, ...props }) {
+/** `ground` is the colour behind the field, which its label cuts into the outline. */
+export default function TitleField({ value, ground, onSubmit, ...props }) {
     const isValid = isTitle(value);
 
     return (
@@ -20,6 +21,7 @@ export default function TitleField({ value, onSubmit, ...props }) {
                 maxLength={MAX_TITLE_LENGTH}
                 returnKeyType='done'
                 onSubmitEditing={() => isValid && onSubmit()}
+                style={{ backgroundColor: ground }}
                 {...props}
             />
             {!isValid && <HelperText type='error' role='alert'>{t('document.titleMissing')}</HelperText>}

@@ -1,21 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { RADIUS, SPACE } from '../../includes/appearance/theme';
+import { SPACE } from '../../includes/appearance/theme';
 
 /** An inline error, or nothing when there is no text. */
 export default function Warning({ text }) {
-    const { errorContainer, onErrorContainer } = useTheme().colors;
+    const color = useTheme().colors.error;
 
     return Boolean(text) && (
-        <View accessible role='alert' aria-live='assertive' style={[styles.row, { backgroundColor: errorContainer }]}>
-            <Icon source='alert-circle-outline' size={24} color={onErrorContainer} />
-            <Text variant='bodyMedium' style={[styles.text, { color: onErrorContainer }]}>{text}</Text>
+        <View accessible role='alert' aria-live='assertive' style={styles.row}>
+            <Icon source='alert-circle' size={24} color={color} />
+            <Text variant='bodyMedium' style={[styles.text, { color }]}>{text}</Text>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.lg, borderRadius: RADIUS.row },
-    text: { flex: 1 }
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.sm },
+    text: { flex: 1, fontWeight: '700' }
 });

@@ -6,13 +6,12 @@ import { t } from '../../includes/appearance/strings';
 import { SPACE } from '../../includes/appearance/theme';
 import KindBadge from './KindBadge';
 
-/** The kind and length of a document or a draft. `children` continue the line. */
-export default function WordCount({ document: { kind, wordCount }, children }) {
+/** The kind and length of a document or a draft. */
+export default function WordCount({ document: { kind, wordCount } }) {
     return (
         <View style={styles.line}>
             <KindBadge kind={kind} />
             <Text variant='bodyMedium'>{t('document.words', { count: wordCount, number: formatNumber(wordCount) })}</Text>
-            {children}
         </View>
     );
 }

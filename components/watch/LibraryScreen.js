@@ -25,7 +25,8 @@ function Ring({ fraction }) {
             lineCap='round'
             fill={fraction * 100}
             tintColor={colors.primary}
-            backgroundColor={colors.background}
+            backgroundWidth={1}
+            backgroundColor={colors.outline}
         />
     );
 }

@@ -9,7 +9,7 @@ const TAP_SLACK = 24;
 /** A row on the watch. With `checked` and no icon of its own, it shows a switch. `spoken` adds to what a screen reader says. */
 export default function PillRow({ label, detail, spoken, icon, left, onPress, disabled = false, role = 'button', checked }) {
     const { colors } = useTheme();
-    const pressedAt = useRef(0);
+    const pressedAt = useRef(NaN);
     const symbol = icon ?? (checked !== undefined && (checked ? 'toggle-switch' : 'toggle-switch-off-outline'));
     const [ink, quietInk] = checked ? [colors.onPrimaryContainer, colors.onPrimaryContainer] : [colors.onSurface, colors.onSurfaceVariant];
 
@@ -19,7 +19,10 @@ export default function PillRow({ label, detail, spoken, icon, left, onPress, di
 
     // A browser also reports a mouse swipe that ends on the row as a click.
     function press(event) {
-        if (!(event?.nativeEvent?.pageX - pressedAt.current > TAP_SLACK)) {
+        const wasSwipe = event?.nativeEvent?.pageX - pressedAt.current > TAP_SLACK;
+
+        pressedAt.current = NaN;
+        if (!wasSwipe) {
             onPress();
         }
     }

@@ -7,6 +7,7 @@ import { SPACE, TOUCH_TARGET } from '../../includes/appearance/theme';
 import { useDevice } from '../../includes/appearance/useDevice';
 import { onCrown } from '../../includes/device/crown';
 import { clamp } from '../../includes/player/speed';
+import { useListRef } from '../common/useListRef';
 import ScrollIndicator from './ScrollIndicator';
 
 const ROW_PITCH = TOUCH_TARGET + SPACE.xs;
@@ -47,7 +48,7 @@ function RimCell({ onLayout, style, children }) {
 /** The watch's list, scrolled by finger or crown. It opens with its second row in the centre. A swipe right calls `onLeave`. */
 export default function RimList({ data, renderItem, keyExtractor, onLeave }) {
     const { isRound, width, height } = useDevice();
-    const list = useRef(null);
+    const list = useListRef();
     const scroll = useRef({ at: 0, end: null });
     const [offset] = useState(() => new Animated.Value(0));
     const [followScroll] = useState(() => (
@@ -69,7 +70,7 @@ export default function RimList({ data, renderItem, keyExtractor, onLeave }) {
     const scrollTo = useCallback(target => {
         scroll.current.at = clamp(target, 0, scroll.current.end);
         list.current.scrollToOffset({ offset: scroll.current.at, animated: false });
-    }, []);
+    }, [list]);
 
     useFocusEffect(useCallback(() => onCrown(({ pixels }) => scrollTo(scroll.current.at - pixels)), [scrollTo]));
 

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { t } from '../../includes/appearance/strings';
+import { SPACE } from '../../includes/appearance/theme';
 import { useLink } from '../../includes/state/useLink';
 import { useSettings } from '../../includes/state/useSettings';
 import FontSizeStepper from '../common/FontSizeStepper';
@@ -48,5 +49,5 @@ export default function SettingsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    caption: { textAlign: 'center' }
+    caption: { paddingTop: SPACE.xs, textAlign: 'center', letterSpacing: 0, lineHeight: 14 }
 });

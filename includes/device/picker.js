@@ -8,10 +8,16 @@ const describe = (name, blob) => ({ name, size: blob.size, read: async () => new
 
 export const fileAt = (uri, name) => describe(name, new File(uri));
 
+let picking = null;
+
 /** `{ name, size, read() }`, or null when the reader cancels. The package is loaded here, since a watch has no picker. */
 export async function pickEpub() {
-    const { assets } = await require('expo-document-picker').getDocumentAsync({ type: TYPES, base64: false });
-    const asset = assets?.[0];
+    // The system refuses a second picker, so a double tap waits for the first.
+    picking ??= require('expo-document-picker').getDocumentAsync({ type: TYPES, base64: false }).finally(() => {
+        picking = null;
+    });
+
+    const asset = (await picking).assets?.[0];
 
     if (!asset) {
         return null;

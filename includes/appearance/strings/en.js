@@ -36,7 +36,6 @@ export default {
         previousChapter: 'Previous chapter',
         nextChapter: 'Next chapter',
         goBack: 'Back to where I was',
-        tapToPlay: 'Tap to play',
         timeLeft: '%{time} left',
         finished: 'The end',
         damaged: 'This text is missing or damaged. Your place in it is kept.',
@@ -84,7 +83,7 @@ export default {
         title: 'Import',
         pick: 'Pick EPUB file',
         paste: 'Paste from clipboard',
-        hint: 'You can also share text or an EPUB from another app.',
+        hint: 'Or share text or an EPUB from another app.',
         working: 'Counting the words…',
         discardTitle: 'Discard this import?',
         discardText: 'It has not been saved to your library.',
@@ -106,7 +105,7 @@ export default {
         hide: 'Hide',
         delete: 'Delete',
         deleteTitle: 'Delete this text?',
-        deleteText: '“%{title}” and your place in it will be removed from this phone and your watch.'
+        deleteText: 'It will be removed from this phone and your watch, along with your place in it.'
     },
     settings: {
         title: 'Settings',
@@ -169,6 +168,7 @@ export default {
         unreadable: 'This file can\'t be opened (protected or damaged).',
         epubTooLarge: 'This file is over the 25 MB limit for an EPUB.',
         epubTextTooLarge: 'This book unpacks to more than the limit of 32 MB of text.',
+        epubNotUtf8: 'This file can\'t be opened: its text is not in UTF-8. Convert the book to EPUB again and retry.',
         textTooLong: 'This text is over the limit of 2,000,000 characters.',
         noWords: 'There are no words in this text.',
         notUtf8: 'This text file is not in UTF-8. Save it as UTF-8 and try again.',

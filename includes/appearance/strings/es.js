@@ -36,7 +36,6 @@ export default {
         previousChapter: 'Capítulo anterior',
         nextChapter: 'Capítulo siguiente',
         goBack: 'Volver a donde estaba',
-        tapToPlay: 'Toca para leer',
         timeLeft: 'Faltan %{time}',
         finished: 'Fin',
         damaged: 'Este texto falta o está dañado. Tu posición se conserva.',
@@ -106,7 +105,7 @@ export default {
         hide: 'Ocultar',
         delete: 'Eliminar',
         deleteTitle: '¿Eliminar este texto?',
-        deleteText: '«%{title}» y tu posición se eliminarán de este teléfono y de tu reloj.'
+        deleteText: 'Se eliminará de este teléfono y de tu reloj, junto con tu posición.'
     },
     settings: {
         title: 'Ajustes',
@@ -169,6 +168,7 @@ export default {
         unreadable: 'No se puede abrir este archivo (está protegido o dañado).',
         epubTooLarge: 'Este archivo supera el límite de 25 MB para un EPUB.',
         epubTextTooLarge: 'Este libro, descomprimido, supera el límite de 32 MB de texto.',
+        epubNotUtf8: 'No se puede abrir este archivo: su texto no está en UTF-8. Vuelve a convertir el libro a EPUB e inténtalo de nuevo.',
         textTooLong: 'Este texto supera el límite de 2.000.000 de caracteres.',
         noWords: 'Este texto no tiene palabras.',
         notUtf8: 'Este archivo de texto no está en UTF-8. Guárdalo como UTF-8 y vuelve a intentarlo.',
