@@ -1,5 +1,6 @@
 const FRAME_MS = 1000 / 60;
-const MARGIN_MS = 1;
+// A frame can start a little after it is due, and would then take in a change made in between.
+const FRAME_MARGIN_MS = 6;
 
 /**
  * See whenDrawn.js. A browser draws on the JavaScript thread, so a busy spell can come between a change and
@@ -12,10 +13,12 @@ export function whenDrawn(minimumMs, callback) {
         committedAt = performance.now();
     });
 
-    const request = requestAnimationFrame(frameAt => {
+    const request = requestAnimationFrame(stamp => {
+        // A frame that a busy spell held up still carries the time at which it was due.
+        const frameAt = stamp + Math.floor((performance.now() - stamp) / FRAME_MS) * FRAME_MS;
         const lastFrameNeeded = frameAt + (Math.ceil(minimumMs / FRAME_MS) - 1) * FRAME_MS;
 
-        callback(Math.max(committedAt + minimumMs, lastFrameNeeded) + MARGIN_MS);
+        callback(Math.max(committedAt + minimumMs, lastFrameNeeded + FRAME_MARGIN_MS));
     });
 
     return () => cancelAnimationFrame(request);

@@ -63,7 +63,7 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
 
     function save() {
         const now = place();
-        const hasMoved = now.wordIndex !== saved.wordIndex || now.finished !== saved.finished;
+        const hasMoved = saved.isReplaced || now.wordIndex !== saved.wordIndex || now.finished !== saved.finished;
 
         if (hasMoved) {
             saved = now;
@@ -196,7 +196,9 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
         follow({ wordIndex, finished }) {
             const { status, cut } = state();
 
-            if (status !== 'playing') {
+            if (status === 'playing') {
+                saved = { ...saved, isReplaced: true };
+            } else {
                 const resting = status === 'ended' ? 'paused' : status;
 
                 set({ ...at(finished ? lastWord : wordIndex), status: finished ? 'ended' : resting, cut: cut + 1, jump: null });

@@ -19,9 +19,10 @@ export function createWordPacer(stream) {
         return baseDelay(stream.currentWpm()) * (punctuationPause ? body.factor(wordIndex) : 1);
     }
 
-    function keepFor(duration, share) {
-        due += duration;
+    /** The schedule starts from when the first word is drawn, so a slow start is no debt. */
+    function keepFor(duration, share, isFirst = false) {
         stopWaitingForDraw = clock.whenDrawn(duration * share, earliest => {
+            due = isFirst ? earliest : due + duration;
             timer = clock.setTimeout(next, Math.max(due, earliest) - clock.now());
             stream.rest();
         });
@@ -51,10 +52,7 @@ export function createWordPacer(stream) {
     }
 
     return {
-        start(landingMs) {
-            due = clock.now();
-            keepFor(Math.max(delayOfCurrent(), landingMs), 1);
-        },
+        start: landingMs => keepFor(Math.max(delayOfCurrent(), landingMs), 1, true),
 
         stop() {
             stopWaitingForDraw();
