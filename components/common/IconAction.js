@@ -4,10 +4,10 @@ import { IconButton } from 'react-native-paper';
 import { RADIUS, TOUCH_TARGET } from '../../includes/appearance/theme';
 
 /** Paper's icon button at the size of a thumb. */
-export default function IconAction({ label, ...props }) {
-    return <IconButton accessibilityLabel={label} style={styles.target} {...props} />;
+export default function IconAction({ label, diameter = TOUCH_TARGET, ...props }) {
+    return <IconButton accessibilityLabel={label} style={[styles.target, { width: diameter, height: diameter }]} {...props} />;
 }
 
 const styles = StyleSheet.create({
-    target: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: RADIUS.pill }
+    target: { margin: 0, borderRadius: RADIUS.pill }
 });

@@ -5,7 +5,7 @@ import { RADIUS, TOUCH_TARGET } from '../../includes/appearance/theme';
 
 /** Paper's button at the size of a thumb. */
 export default function PillButton({ style, ...props }) {
-    return <Button mode='contained' style={[styles.pill, style]} contentStyle={styles.content} {...props} />;
+    return <Button mode='contained' maxFontSizeMultiplier={1.4} style={[styles.pill, style]} contentStyle={styles.content} {...props} />;
 }
 
 const styles = StyleSheet.create({

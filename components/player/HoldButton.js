@@ -1,11 +1,9 @@
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
-import { IconButton } from 'react-native-paper';
 
-import { RADIUS, TOUCH_TARGET } from '../../includes/appearance/theme';
+import IconAction from '../common/IconAction';
 
 /** A round button that starts on touch-down and stops on release. A screen reader's click does both at once. */
-export default function HoldButton({ label, onStart, onStop, diameter = TOUCH_TARGET, ...props }) {
+export default function HoldButton({ onStart, onStop, ...props }) {
     const wasTouched = useRef(false);
 
     function pressIn() {
@@ -21,18 +19,5 @@ export default function HoldButton({ label, onStart, onStop, diameter = TOUCH_TA
         wasTouched.current = false;
     }
 
-    return (
-        <IconButton
-            accessibilityLabel={label}
-            onPressIn={pressIn}
-            onPressOut={onStop}
-            onPress={press}
-            style={[styles.button, { width: diameter, height: diameter }]}
-            {...props}
-        />
-    );
+    return <IconAction onPressIn={pressIn} onPressOut={onStop} onPress={press} {...props} />;
 }
-
-const styles = StyleSheet.create({
-    button: { margin: 0, borderRadius: RADIUS.pill }
-});

@@ -15,7 +15,7 @@ const ROW = 2;
 // Clear of the word, even when a huge token wraps.
 const SMALLEST_GAP = 40;
 
-function Side({ player, index, step, width, height, size, covered = 0 }) {
+function Side({ player, index, step, width, height, size, covered }) {
     const { body } = player;
     const { colors } = useTheme();
     const indexes = wordsBeside(body, index, step, { width: width / size, lines: Math.floor((height - covered) / (size * ROW)) });
@@ -54,7 +54,9 @@ export default function Sentence({ player, width, size }) {
 
     return (
         <View testID='player-sentence' onLayout={event => setHeight(event.nativeEvent.layout.height)} style={styles.layer}>
-            {index !== null && height > 0 && <><Side {...side} step={-1} /><Side {...side} step={1} covered={canGoBack ? TOUCH_TARGET : 0} /></>}
+            {index !== null && height > 0 && [-1, 1].map(step => (
+                <Side key={step} {...side} step={step} covered={step > 0 && canGoBack ? TOUCH_TARGET : 0} />
+            ))}
         </View>
     );
 }

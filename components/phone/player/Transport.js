@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { IconButton, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
 import { t } from '../../../includes/appearance/strings';
-import { RADIUS, TOUCH_TARGET } from '../../../includes/appearance/theme';
+import { SPACE } from '../../../includes/appearance/theme';
 import { chapterTarget } from '../../../includes/player/steering';
 import { useChapter, usePlayer } from '../../../includes/state/usePlayer';
+import IconAction from '../../common/IconAction';
 import HoldButton from '../../player/HoldButton';
 
 const SKIP_SIZE = 56;
@@ -13,12 +14,11 @@ function ChapterButton({ player, step }) {
     const chapter = useChapter(player);
 
     return player.body.chapters.length > 1 && (
-        <IconButton
+        <IconAction
             icon={step > 0 ? 'skip-next' : 'skip-previous'}
-            accessibilityLabel={t(step > 0 ? 'player.nextChapter' : 'player.previousChapter')}
+            label={t(step > 0 ? 'player.nextChapter' : 'player.previousChapter')}
             disabled={chapterTarget(player.body, chapter.startWord, step) === null}
             onPress={() => player.skipChapter(step)}
-            style={styles.chapter}
         />
     );
 }
@@ -48,14 +48,14 @@ export default function Transport({ player }) {
         <View style={styles.row}>
             <ChapterButton player={player} step={-1} />
             <SkipButton player={player} direction='rewind' />
-            <IconButton
+            <IconAction
                 icon={action}
                 size={36}
-                accessibilityLabel={t(`player.${action === 'restart' ? 'play' : action}`)}
+                diameter={72}
+                label={t(`player.${action === 'restart' ? 'play' : action}`)}
                 containerColor={colors.primary}
                 iconColor={colors.onPrimary}
                 onPress={player[action]}
-                style={styles.main}
             />
             <SkipButton player={player} direction='forward' />
             <ChapterButton player={player} step={1} />
@@ -64,7 +64,5 @@ export default function Transport({ player }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', marginHorizontal: -12 },
-    chapter: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: RADIUS.pill },
-    main: { width: 72, height: 72, margin: 0, borderRadius: RADIUS.pill }
+    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', marginHorizontal: -SPACE.md }
 });
