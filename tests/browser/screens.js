@@ -34,11 +34,11 @@ export async function addText(page, title, text) {
     await button(page, 'Read').waitFor();
 }
 
-/** Picks a path, or the bytes of a file. */
-export async function pick(page, file) {
+/** Picks a path, or the bytes of a file. `phone` is the frame, where the page shows both devices. */
+export async function pick(page, file, phone = page) {
     const chooser = page.waitForEvent('filechooser');
 
-    await press(page, 'Pick EPUB file');
+    await press(phone, 'Pick EPUB file');
     await (await chooser).setFiles(typeof file === 'string' ? file : { name: 'book.epub', mimeType: 'application/epub+zip', buffer: Buffer.from(file) });
 }
 
