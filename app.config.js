@@ -77,7 +77,7 @@ export default ({ projectRoot }) => {
         ios: { bundleIdentifier: APP_ID, buildNumber: String(buildNumber), supportsTablet: true },
         web: { output: 'single', favicon: `${ICONS}/round.png` },
         plugins: [
-            ['expo-localization', { supportedLocales: ['en', 'es'] }],
+            ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
             ['./plugins/withLinkCapability.js', { device }],
             './plugins/withDebugInternet.js',
             './plugins/withoutAndroidBackup.js',

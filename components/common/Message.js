@@ -12,12 +12,13 @@ export default function Message({ text, action, onPress }) {
     return (
         <ScrollView contentContainerStyle={[styles.page, { gap: isWatch ? SPACE.sm : SPACE.xl }]}>
             <Text variant={isWatch ? 'bodyMedium' : 'titleMedium'} role='alert' style={styles.text}>{text}</Text>
-            <PillButton compact={isWatch} onPress={onPress}>{action}</PillButton>
+            <PillButton compact={isWatch} style={styles.button} onPress={onPress}>{action}</PillButton>
         </ScrollView>
     );
 }
 
 const styles = StyleSheet.create({
     page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },
-    text: { textAlign: 'center' }
+    text: { textAlign: 'center' },
+    button: { minWidth: 96 }
 });

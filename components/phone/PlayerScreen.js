@@ -16,7 +16,7 @@ import Controls from './player/Controls';
 import Sentence from './player/Sentence';
 import StageNotices from './player/StageNotices';
 
-const SIDE_PANEL_WIDTH = 340;
+const SIDE_PANEL_WIDTH = 350;
 
 function Player({ player, title, onLeave }) {
     const { width, height, isLandscape, isTablet } = useDevice();
@@ -41,7 +41,7 @@ function Player({ player, title, onLeave }) {
                 </Appbar.Header>
                 <View style={styles.reading}>
                     <Stage player={player} stage={stage} size={size} onSpeedSteps={stepSpeed} />
-                    <Sentence player={player} width={stageWidth} size={size} />
+                    <Sentence player={player} stage={stage} size={size} />
                     <StageNotices player={player} />
                 </View>
             </View>

@@ -2,6 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../includes/appearance/theme';
+import { CATCHES_TOUCHES } from './TouchArea';
 
 /** A pill at the foot of a watch screen. It is drawn small to clear the rim, inside a full-size target. */
 export default function RimButton({ label, isPrimary, onPress }) {
@@ -18,7 +19,7 @@ export default function RimButton({ label, isPrimary, onPress }) {
 }
 
 const styles = StyleSheet.create({
-    target: { position: 'absolute', bottom: SPACE.xs, alignSelf: 'center', height: TOUCH_TARGET, justifyContent: 'center' },
+    target: { ...CATCHES_TOUCHES, position: 'absolute', bottom: SPACE.xs, alignSelf: 'center', height: TOUCH_TARGET, justifyContent: 'center' },
     pressed: { opacity: 0.7 },
     pill: { minWidth: 72, height: 32, paddingHorizontal: SPACE.md, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
     label: { fontWeight: '800' }

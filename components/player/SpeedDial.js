@@ -8,11 +8,9 @@ import { TOUCH_TARGET } from '../../includes/appearance/theme';
 import { onCrown } from '../../includes/device/crown';
 import { angleOfSpeed, createDialDrag, pointAtAngle } from '../../includes/player/dial';
 import { MAX_WPM, MIN_WPM } from '../../includes/player/speed';
+import Adjustable from './Adjustable';
 import SpeedButton from './SpeedButton';
-import TouchArea from './TouchArea';
 import WordView from './WordView';
-
-const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function Ring({ size, wpm }) {
     const { colors } = useTheme();
@@ -46,21 +44,15 @@ export default function SpeedDial({ size, setup: { wpm, sample, setWpm, stepBy }
 
     return (
         <View style={{ width: size, height: size }}>
-            <TouchArea
+            <Adjustable
                 testID='speed-dial'
                 tracker={tracker}
-                accessible
-                accessibilityRole='adjustable'
-                accessibilityLabel={t('player.speed')}
-                accessibilityActions={ADJUSTMENTS}
-                onAccessibilityAction={event => stepBy(event.nativeEvent.actionName === 'increment' ? 1 : -1)}
-                aria-valuemin={MIN_WPM}
-                aria-valuemax={MAX_WPM}
-                aria-valuenow={wpm}
-                aria-valuetext={t('units.speed', { wpm })}
+                label={t('player.speed')}
+                value={{ min: MIN_WPM, max: MAX_WPM, now: wpm, text: t('units.speed', { wpm }) }}
+                onStep={stepBy}
             >
                 <Ring size={size} wpm={wpm} />
-            </TouchArea>
+            </Adjustable>
             <View style={[styles.sample, { top: size * (isRoomy ? 0.39 : 0.3) }]}>
                 <WordView testID='sample-word' player={sample} stage={stage} size={Math.round(size * 0.12)} showsCues={false} />
             </View>

@@ -2,17 +2,35 @@ import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 
+/** For a see-through button over a touch area. On Android a touch falls through a view with no background, and a radius gives it one. */
+export const CATCHES_TOUCHES = { borderRadius: 1 };
+
 // A browser would follow the touch with a click, on whatever the gesture has just put under the finger.
 const preventClick = event => event.cancelable && event.preventDefault();
 
-const follow = tracker => Gesture.Pan()
-    .minDistance(0)
-    .maxPointers(1)
-    .runOnJS(true)
-    .onBegin(tracker.down)
-    .onUpdate(tracker.move)
-    // A finger that never moved ends as a failed pan, which is still a finger coming up.
-    .onFinalize(event => (event.state === State.CANCELLED || event.numberOfPointers > 1 ? tracker.cancel() : tracker.up(event)));
+function follow(tracker) {
+    let start = null;
+
+    function finish(event) {
+        if (event.state === State.CANCELLED || event.numberOfPointers > 1) {
+            tracker.cancel();
+        } else {
+            // A finger that never moved ends as a failed pan, whose position iOS may already have reset.
+            tracker.up(event.state === State.FAILED ? start : event);
+        }
+    }
+
+    return Gesture.Pan()
+        .minDistance(0)
+        .maxPointers(1)
+        .runOnJS(true)
+        .onBegin(event => {
+            start = event;
+            tracker.down(event);
+        })
+        .onUpdate(tracker.move)
+        .onFinalize(finish);
+}
 
 /**
  * Feeds one finger to a `tracker` with `down`, `move`, `up` and `cancel`, in this view's coordinates.

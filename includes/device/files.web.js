@@ -27,5 +27,6 @@ export async function readAsset(assetModule) {
         throw new Error(`A bundled text could not be loaded (${response.status}).`);
     }
 
-    return response.text();
+    // Quicker than `response.text()` on a whole novel.
+    return new TextDecoder().decode(await response.arrayBuffer());
 }

@@ -1,13 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
-function toShare({ text, files }) {
+function toShare({ text, files }, contentUri) {
     const file = files?.[0];
 
     if (text) {
         return { text };
     }
 
-    return file && !file.mimeType?.startsWith('text/') ? { uri: file.path, name: file.fileName ?? '' } : {};
+    return file && !file.mimeType?.startsWith('text/') ? { uri: contentUri ?? file.path, name: file.fileName ?? '' } : {};
 }
 
 /**
@@ -15,7 +15,20 @@ function toShare({ text, files }) {
  * nothing usable came, as with a text file. The package is loaded here, since a watch has no share target.
  */
 export function useShareSheet(handler) {
-    const { shareIntent, error, resetShareIntent } = require('expo-share-intent').useShareIntent();
+    const { ShareIntentModule, useShareIntent } = require('expo-share-intent');
+    const contentUri = useRef(null);
+
+    // On Android the hook gives an unescaped path, which may also be one that the app cannot read. It drops the
+    // address that the sender granted, so that is taken from the event, ahead of the hook's own listener.
+    useEffect(() => {
+        const subscription = ShareIntentModule?.addListener('onChange', ({ value }) => {
+            contentUri.current = value.files?.[0]?.contentUri;
+        });
+
+        return () => subscription?.remove();
+    }, [ShareIntentModule]);
+
+    const { shareIntent, error, resetShareIntent } = useShareIntent();
 
     const deliver = useEffectEvent(share => {
         handler(share);
@@ -24,7 +37,7 @@ export function useShareSheet(handler) {
 
     useEffect(() => {
         if (shareIntent.type) {
-            deliver(toShare(shareIntent));
+            deliver(toShare(shareIntent, contentUri.current));
         }
     }, [shareIntent]);
 

@@ -14,7 +14,7 @@ export async function describeSpeechEngine() {
     return { installed: used !== undefined, engine: used?.name ?? null, label: used?.label ?? null };
 }
 
-/** `[{ identifier, network }]` for each voice, or null if unknown. Takes as long as the engine takes to start. */
-export async function listNetworkVoices() {
+/** `[{ identifier, network, needsDownload, isDefault }]`, or null if unknown. Takes as long as the engine takes to start. */
+export async function describeVoices() {
     return await hardware?.listVoices().catch(() => null) ?? null;
 }

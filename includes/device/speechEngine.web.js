@@ -4,6 +4,6 @@ export async function describeSpeechEngine() {
 }
 
 /** A browser's voices carry their own `localService` flag. */
-export async function listNetworkVoices() {
+export async function describeVoices() {
     return null;
 }

@@ -2,14 +2,17 @@
  * Waits for the change just made to be drawn, then calls back with the earliest time at which replacing it
  * leaves it `minimumMs` on screen. Returns a function that cancels the wait.
  *
- * React commits a store change in a microtask, and the UI thread draws it however busy JavaScript then is.
+ * React commits a store change in a microtask, and hands it to the UI thread once all microtasks are done.
+ * That thread then draws it, however busy JavaScript is.
  */
 export function whenDrawn(minimumMs, callback) {
-    let isWanted = true;
+    let committedAt = 0;
 
-    Promise.resolve().then(() => isWanted && callback(performance.now() + minimumMs));
+    Promise.resolve().then(() => {
+        committedAt = performance.now();
+    });
 
-    return () => {
-        isWanted = false;
-    };
+    const timer = setTimeout(() => callback(committedAt + minimumMs), 0);
+
+    return () => clearTimeout(timer);
 }

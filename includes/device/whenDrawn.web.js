@@ -8,6 +8,7 @@ const FRAME_MARGIN_MS = 6;
  */
 export function whenDrawn(minimumMs, callback) {
     let committedAt = 0;
+    let timer = null;
 
     queueMicrotask(() => {
         committedAt = performance.now();
@@ -18,8 +19,11 @@ export function whenDrawn(minimumMs, callback) {
         const frameAt = stamp + Math.floor((performance.now() - stamp) / FRAME_MS) * FRAME_MS;
         const lastFrameNeeded = frameAt + (Math.ceil(minimumMs / FRAME_MS) - 1) * FRAME_MS;
 
-        callback(Math.max(committedAt + minimumMs, lastFrameNeeded + FRAME_MARGIN_MS));
+        timer = setTimeout(callback, 0, Math.max(committedAt + minimumMs, lastFrameNeeded + FRAME_MARGIN_MS));
     });
 
-    return () => cancelAnimationFrame(request);
+    return () => {
+        cancelAnimationFrame(request);
+        clearTimeout(timer);
+    };
 }

@@ -29,6 +29,7 @@ export function createLibrary({ keyValue, files, bundled, clock, newId }) {
     const inOrder = createSerial();
     const damagedBodies = new Set();
     let deviceId = null;
+    let lastOpened = null;
 
     const stamp = replaced => ({ updatedAt: stamps.next(replaced), deviceId });
 
@@ -59,6 +60,16 @@ export function createLibrary({ keyValue, files, bundled, clock, newId }) {
             damagedBodies.add(id);
             throw cause instanceof DamagedBodyError ? cause : new DamagedBodyError(`The text could not be read: ${cause.message}`);
         }
+    }
+
+    // The last body is kept, because a text's details, its Player and the next sitting all ask for the same one.
+    async function open(id) {
+        if (lastOpened?.id !== id || !view.documentOf(id)) {
+            lastOpened = null;
+            lastOpened = { id, body: (await readBody(id)).body };
+        }
+
+        return lastOpened.body;
     }
 
     function importOf(id) {
@@ -153,7 +164,7 @@ export function createLibrary({ keyValue, files, bundled, clock, newId }) {
             return deviceId;
         },
         load: () => inOrder(load),
-        openBody: async id => (await readBody(id)).body,
+        openBody: open,
         addDocument: draft => inOrder(() => addDocument(draft)),
         rename: (id, title) => inOrder(() => rename(id, title)),
         setHidden: (id, hidden) => inOrder(() => setHidden(id, hidden)),

@@ -1,6 +1,5 @@
 const tagOf = language => language.toLowerCase().replace(/_/g, '-');
-
-export const baseLanguage = language => tagOf(language).split('-')[0];
+const baseLanguage = language => tagOf(language).split('-')[0];
 
 /**
  * The on-device voice to speak a text with, or null if there is none. The text's language comes first,
@@ -18,7 +17,7 @@ export function chooseVoice(voices, { storedId, textLanguage, deviceLanguage }) 
         voice => voice.isDefault
     ];
 
-    const best = wishes.filter(Boolean).reduce((pool, wish) => (pool.some(wish) ? pool.filter(wish) : pool), voices);
+    const [best] = wishes.filter(Boolean).reduce((pool, wish) => (pool.some(wish) ? pool.filter(wish) : pool), voices);
 
-    return best[0] ?? null;
+    return best ? { ...best, isAutomatic: best.identifier !== storedId } : null;
 }

@@ -4,23 +4,33 @@
  */
 export function createTurns(clock) {
     const waiting = [];
-    let rationed = false;
+    const breathing = new Set();
+    let isRationed = false;
+    let isHidden = false;
 
-    const give = resolve => clock.setTimeout(resolve, 0);
+    function give(resolve) {
+        breathing.add(resolve);
+        clock.setTimeout(() => breathing.delete(resolve) && resolve(), 0);
+    }
 
     return {
-        take: () => new Promise(resolve => (rationed ? waiting.push(resolve) : give(resolve))),
+        take: () => (isHidden ? Promise.resolve() : new Promise(resolve => (isRationed ? waiting.push(resolve) : give(resolve)))),
 
-        giveOne() {
-            if (waiting.length > 0) {
-                give(waiting.shift());
+        giveOne: () => waiting.shift()?.(),
+
+        ration(isOn) {
+            isRationed = isOn;
+            if (!isOn) {
+                waiting.splice(0).forEach(give);
             }
         },
 
-        ration(isOn) {
-            rationed = isOn;
-            if (!isOn) {
-                waiting.splice(0).forEach(give);
+        /** Android fires no timer for an app in the background, and sync must go on there, so nothing waits. */
+        setHidden(isNowHidden) {
+            isHidden = isNowHidden;
+            if (isHidden) {
+                [...breathing, ...waiting.splice(0)].forEach(resolve => resolve());
+                breathing.clear();
             }
         }
     };

@@ -6,6 +6,8 @@ import { files, readAsset } from '../device/files';
 import { host } from '../device/host';
 import { keyValue } from '../device/keyValue';
 import { createWatchLink } from '../device/link';
+import { reviveSpeech } from '../device/speech';
+import { onVisibility } from '../device/visibility';
 import { createLibrary } from '../library/library';
 import { createTurns } from '../player/turns';
 import { createSync } from '../sync/sync';
@@ -27,13 +29,18 @@ export function createServices() {
         clock
     });
 
+    let stopWatching = null;
+
     async function start() {
+        stopWatching = onVisibility(turns.setHidden);
+        await reviveSpeech();
         await library.load();
         await sync.start();
         voices.search();
     }
 
     function stop() {
+        stopWatching();
         sync.stop();
         voices.stop();
     }

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { language, t } from '../appearance/strings';
 import { clock } from '../device/clock';
-import { onInterruption } from '../device/interruptions';
+import { onVisibility } from '../device/visibility';
 import { createPlayer } from '../player/player';
 import { snapWpm, WPM_STEP } from '../player/speed';
 import { openBody } from '../text/body';
@@ -24,7 +24,7 @@ export function useSpeedSetup() {
 
     useEffect(() => {
         const subscriptions = [
-            onInterruption(sample.interrupt),
+            onVisibility(isHidden => (isHidden ? sample.pause() : sample.play())),
             sample.store.subscribe(({ status }) => status === 'ended' && sample.restart())
         ];
 

@@ -1,10 +1,12 @@
+import { reloadAppAsync } from 'expo';
 import * as Speech from 'expo-speech';
 
-import { speech } from '../../includes/device/speech';
-import { describeSpeechEngine, listNetworkVoices } from '../../includes/device/speechEngine';
+import { reviveSpeech, speech } from '../../includes/device/speech';
+import { describeSpeechEngine, describeVoices } from '../../includes/device/speechEngine';
 import { createVoices } from '../../includes/state/voices';
 import { STAND_IN_VOICES } from '../support/speechStandIn';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn(async () => {}) }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}), getAvailableVoicesAsync: jest.fn() }));
 jest.mock('../../includes/device/speechEngine');
 
@@ -15,7 +17,11 @@ beforeEach(() => {
     speech.stop();
     jest.clearAllMocks();
     describeSpeechEngine.mockResolvedValue({ installed: true, engine: 'com.google.android.tts', label: 'Google' });
-    listNetworkVoices.mockResolvedValue([{ identifier: 'robin', network: true }, { identifier: 'ash', network: false }]);
+    describeVoices.mockResolvedValue([
+        { identifier: 'robin', network: true },
+        { identifier: 'ash', network: false, isDefault: true },
+        { identifier: 'lucia', network: false, needsDownload: true }
+    ]);
     Speech.getAvailableVoicesAsync.mockResolvedValue(STAND_IN_VOICES);
 });
 
@@ -29,7 +35,19 @@ async function search() {
 }
 
 test('only voices known to work on the device are offered', async () => {
-    expect((await search())()).toEqual({ status: 'ready', voices: [STAND_IN_VOICES[1]], engineLabel: 'Google', untested: false });
+    const voices = [{ ...STAND_IN_VOICES[1], isDefault: true }];
+
+    expect((await search())()).toEqual({ status: 'ready', voices, engineLabel: 'Google', untested: false });
+});
+
+test('a release build on Android reloads when it mounts again after its engine was started', async () => {
+    const development = jest.replaceProperty(global, '__DEV__', false);
+
+    await search();
+    await reviveSpeech();
+    development.restore();
+
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });
 
 test('with no engine installed that is known at once, and no engine is asked', async () => {

@@ -19,7 +19,7 @@ describe('the speech engine', () => {
     it('says which voices use the network', async () => {
         const voices = [{ identifier: 'en-local', network: false }, { identifier: 'en-network', network: true }];
 
-        expect(await loadOnDevice('speechEngine', { listVoices: async () => voices }).listNetworkVoices()).toEqual(voices);
+        expect(await loadOnDevice('speechEngine', { listVoices: async () => voices }).describeVoices()).toEqual(voices);
     });
 
     const fail = () => Promise.reject(new Error('The context was lost'));
@@ -28,9 +28,9 @@ describe('the speech engine', () => {
         ['there is no module', null],
         ['the module fails', { listSpeechEngines: fail, listVoices: fail }]
     ])('is unknown when %s', async (_, hardware) => {
-        const { describeSpeechEngine, listNetworkVoices } = loadOnDevice('speechEngine', hardware);
+        const { describeSpeechEngine, describeVoices } = loadOnDevice('speechEngine', hardware);
 
-        expect([await describeSpeechEngine(), await listNetworkVoices()]).toEqual([null, null]);
+        expect([await describeSpeechEngine(), await describeVoices()]).toEqual([null, null]);
     });
 
     it('is absent in a browser that cannot speak, and unknown in one that can', async () => {
@@ -38,6 +38,6 @@ describe('the speech engine', () => {
 
         expect(await page.describeSpeechEngine()).toMatchObject({ installed: false });
         page.window.speechSynthesis = {};
-        expect([await page.describeSpeechEngine(), await page.listNetworkVoices()]).toEqual([null, null]);
+        expect([await page.describeSpeechEngine(), await page.describeVoices()]).toEqual([null, null]);
     });
 });

@@ -49,6 +49,11 @@ describe('fitting a word', () => {
         expect(baseline(long)).toBeCloseTo(baseline(short));
     });
 
+    test.each(['Her responsibilities grew.', `See https://example.org/${'a'.repeat(40)} or https://example.org/${'b'.repeat(40)}`, 'Hello'])(
+        'the odd long token in a short text does not shrink its other words: %s',
+        text => expect(baseFontSize(stage, 28, usualWidest(bodyOf(text)))).toBe(28)
+    );
+
     test('below 16 dp it wraps instead, with nothing added', () => {
         const word = 'Donaudampfschifffahrtsgesellschaft';
 

@@ -167,6 +167,15 @@ describe('the clock', () => {
 
         expect(times).toEqual([200, 400, 450, 450]);
     });
+
+    test('lets background work go on without timers while the app is hidden', async () => {
+        const { turns } = testPlayer();
+        const before = turns.take();
+
+        turns.setHidden(true);
+
+        await expect(Promise.all([before, turns.take()])).resolves.toHaveLength(2);
+    });
 });
 
 describe('time estimates', () => {

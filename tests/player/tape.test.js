@@ -56,6 +56,17 @@ test('the tape finds a spoken word outside its window, either way', () => {
     });
 });
 
+test('pausing deep inside a huge token rests there, and stays at rest', () => {
+    const tape = createTape(bodyOf(`See ${'x'.repeat(20000)}`), 0);
+
+    around(tape, { x: 5000 });
+
+    const { point } = around(tape, { x: 5000, index: 1 });
+
+    expect(Math.abs(point - 5000)).toBeLessThan(20);
+    expect(around(tape, { x: point, index: 1 }).point).toBe(point);
+});
+
 test('measuring words outside the font keeps the first word on the marker', () => {
     const tape = createTape(bodyOf('мы шли по песку '.repeat(30)), 41);
     const ruler = createRuler();

@@ -11,7 +11,8 @@ import { button, importsIn, listed, press, pressBackKey } from './steps';
 
 const mockFiles = new Map();
 // The share sheet's native side: it holds what started the app until asked, and emits later shares at once.
-const mockSheet = { waiting: null, listeners: {} };
+const mockSheet = { waiting: null, listeners: new Set() };
+const mockEmit = value => mockSheet.listeners.forEach(listener => listener({ value }));
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -24,14 +25,16 @@ jest.mock('../../node_modules/expo-share-intent/build/ExpoShareIntentModule', ()
 
             mockSheet.waiting = null;
             if (value) {
-                mockSheet.listeners.onChange({ value });
+                mockEmit(value);
             }
         },
         clearShareIntent() {},
         addListener(name, listener) {
-            mockSheet.listeners[name] = listener;
+            if (name === 'onChange') {
+                mockSheet.listeners.add(listener);
+            }
 
-            return { remove() {} };
+            return { remove: () => mockSheet.listeners.delete(listener) };
         }
     }
 }));
@@ -67,7 +70,7 @@ async function pick() {
 }
 
 async function share(value) {
-    act(() => mockSheet.listeners.onChange({ value }));
+    act(() => mockEmit(value));
     await pass(500);
 }
 
@@ -268,8 +271,8 @@ describe('the share sheet', () => {
         await renderApp();
         await press(/^The Long Tide/);
         await press('Read');
-        storeFile(epubs.plain);
-        await share({ files: [{ contentUri: 'content://book', filePath: '/book.epub', fileName: 'book.epub', mimeType: 'application/epub+zip' }] });
+        mockFiles.set('content://book', storeFile(epubs.plain));
+        await share({ files: [{ contentUri: 'content://book', filePath: '/Saga #2.epub', fileName: 'Saga #2.epub', mimeType: 'application/epub+zip' }] });
 
         expect(titleField()).toHaveDisplayValue('The Ferry');
         expect(screen.queryByTestId('player-stage', { includeHiddenElements: true })).toBeNull();

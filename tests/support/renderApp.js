@@ -44,7 +44,7 @@ jest.mock('../../includes/device/crown', () => ({
 }));
 jest.mock('../../includes/device/speechEngine', () => ({
     describeSpeechEngine: async () => ({ installed: mockDevice.voices.length > 0, engine: mockDevice.engine, label: 'Test Engine' }),
-    listNetworkVoices: async () => mockDevice.voices.map(({ identifier }) => ({ identifier, network: false }))
+    describeVoices: async () => mockDevice.voices.map(({ identifier }) => ({ identifier, network: false }))
 }));
 jest.mock('../../includes/state/services', () => ({
     createServices() {

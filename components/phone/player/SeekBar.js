@@ -7,12 +7,11 @@ import { t } from '../../../includes/appearance/strings';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../../includes/appearance/theme';
 import { createSeekDrag } from '../../../includes/player/seekDrag';
 import { useChapter, useProgress } from '../../../includes/state/usePlayer';
-import TouchArea from '../../player/TouchArea';
+import Adjustable from '../../player/Adjustable';
 
 const THUMB = 16;
 const PREVIEW_WORDS = 12;
 const PREVIEW_CHARACTERS = 120;
-const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The chapter, the progress bar and the time left. While a finger is on the bar, they show what is under it. */
 export default function SeekBar({ player, title }) {
@@ -25,10 +24,7 @@ export default function SeekBar({ player, title }) {
     const current = useChapter(player);
     const isSeeking = preview !== null;
     const fraction = isSeeking ? preview / body.wordCount : progress.fraction;
-
-    function adjust({ nativeEvent: { actionName } }) {
-        player.seek(player.store.getState().wordIndex + (actionName === 'increment' ? 1 : -1) * Math.ceil(body.wordCount / 100));
-    }
+    const stepByPercent = step => player.seek(player.store.getState().wordIndex + step * Math.ceil(body.wordCount / 100));
 
     return (
         <View>
@@ -40,18 +36,12 @@ export default function SeekBar({ player, title }) {
                     ? body.slice(preview, preview + PREVIEW_WORDS).slice(0, PREVIEW_CHARACTERS)
                     : `${progress.percent} · ${progress.timeLeft}`}
             </Text>
-            <TouchArea
+            <Adjustable
                 testID='seek-bar'
                 tracker={tracker}
-                accessible
-                accessibilityRole='adjustable'
-                accessibilityLabel={t('player.position')}
-                accessibilityActions={ADJUSTMENTS}
-                onAccessibilityAction={adjust}
-                aria-valuemin={0}
-                aria-valuemax={100}
-                aria-valuenow={Math.floor(fraction * 100)}
-                aria-valuetext={formatPercent(fraction)}
+                label={t('player.position')}
+                value={{ min: 0, max: 100, now: Math.floor(fraction * 100), text: formatPercent(fraction) }}
+                onStep={stepByPercent}
                 onLayout={event => setWidth(event.nativeEvent.layout.width)}
                 style={styles.target}
             >
@@ -59,7 +49,7 @@ export default function SeekBar({ player, title }) {
                     <View style={[styles.filled, { width: `${fraction * 100}%`, backgroundColor: colors.primary }]} />
                     <View style={[styles.thumb, { left: `${fraction * 100}%`, backgroundColor: colors.primary }, isSeeking && styles.held]} />
                 </View>
-            </TouchArea>
+            </Adjustable>
         </View>
     );
 }

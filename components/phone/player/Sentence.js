@@ -4,16 +4,16 @@ import { useTheme } from 'react-native-paper';
 
 import { SPACE, TOUCH_TARGET } from '../../../includes/appearance/theme';
 import { shortened, wordsBeside } from '../../../includes/player/layout/context';
-import { LINE_HEIGHT } from '../../../includes/player/layout/fitWord';
+import { LINE_HEIGHT, wraps } from '../../../includes/player/layout/fitWord';
 import { SPACE_WIDTH } from '../../../includes/player/layout/ruler';
 import { readsRightToLeft } from '../../../includes/player/layout/tape';
 import { usePlayer } from '../../../includes/state/usePlayer';
 import ReadingText from '../../player/ReadingText';
+import { CATCHES_TOUCHES } from '../../player/TouchArea';
 
 const SMALLEST = 18;
 const ROW = 2;
-// Clear of the word, even when a huge token wraps.
-const SMALLEST_GAP = 40;
+const GAP_ROUND_WRAPPED_WORD = 64;
 
 function Side({ player, index, step, width, height, size, covered }) {
     const { body } = player;
@@ -44,18 +44,19 @@ function Side({ player, index, step, width, height, size, covered }) {
 }
 
 /** While paused, the sentence above and below the word. Tapping a word in it moves there. */
-export default function Sentence({ player, width, size }) {
+export default function Sentence({ player, stage, size }) {
     const [height, setHeight] = useState(0);
     const index = usePlayer(player, state => (state.status === 'idle' || state.status === 'paused' ? state.wordIndex : null));
     const canGoBack = usePlayer(player, state => state.returnTo !== null);
-    const gap = Math.max(size * LINE_HEIGHT / 2 + SPACE.sm, SMALLEST_GAP);
+    const isWrapped = index !== null && wraps(player.body.word(index), stage, size);
+    const gap = isWrapped ? GAP_ROUND_WRAPPED_WORD : size * LINE_HEIGHT / 2 + SPACE.sm;
     const smallSize = Math.max(SMALLEST, Math.round(size * 0.38));
-    const side = { player, index, width: width - 2 * SPACE.xl, height: height / 2 - gap, size: smallSize };
+    const side = { player, index, width: stage.width - 2 * SPACE.xl, height: height / 2 - gap, size: smallSize };
 
     return (
         <View testID='player-sentence' onLayout={event => setHeight(event.nativeEvent.layout.height)} style={styles.layer}>
             {index !== null && height > 0 && [-1, 1].map(step => (
-                <Side key={step} {...side} step={step} covered={step > 0 && canGoBack ? TOUCH_TARGET : 0} />
+                <Side key={step} {...side} step={step} covered={step > 0 && canGoBack ? TOUCH_TARGET + SPACE.xs : 0} />
             ))}
         </View>
     );
@@ -65,5 +66,5 @@ const styles = StyleSheet.create({
     layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'space-between', pointerEvents: 'box-none' },
     side: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'box-none' },
     reversed: { flexDirection: 'row-reverse' },
-    word: { maxWidth: '100%', justifyContent: 'center' }
+    word: { ...CATCHES_TOUCHES, maxWidth: '100%', justifyContent: 'center' }
 });

@@ -10,19 +10,23 @@ import PillButton from '../../common/PillButton';
 /** What comes and goes at the foot of the reading area, without moving anything else. */
 export default function StageNotices({ player }) {
     const { colors } = useTheme();
-    const hasEnded = usePlayer(player, state => state.status === 'ended');
+    const status = usePlayer(player, state => state.status);
     const canGoBack = usePlayer(player, state => state.returnTo !== null);
     const saveFailed = useLibrary(state => state.saveFailed);
 
     return (
         <View style={styles.foot}>
             {saveFailed && <Text role='alert' style={{ color: colors.error, backgroundColor: colors.background }}>{t('trouble.cannotSave')}</Text>}
-            {hasEnded && <PillButton icon='restart' onPress={player.restart}>{t('player.restart')}</PillButton>}
-            {canGoBack && <PillButton mode='contained-tonal' icon='undo' onPress={player.goBack}>{t('player.goBack')}</PillButton>}
+            {status === 'ended' && <PillButton icon='restart' onPress={player.restart}>{t('player.restart')}</PillButton>}
+            {canGoBack && (
+                <PillButton mode={status === 'playing' ? 'text' : 'contained-tonal'} icon='undo' onPress={player.goBack}>
+                    {t('player.goBack')}
+                </PillButton>
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    foot: { position: 'absolute', bottom: 0, left: 0, right: 0, alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' }
+    foot: { position: 'absolute', bottom: SPACE.xs, left: 0, right: 0, alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' }
 });

@@ -8,7 +8,7 @@ import { useChapter, usePlayer } from '../../../includes/state/usePlayer';
 import IconAction from '../../common/IconAction';
 import HoldButton from '../../player/HoldButton';
 
-const SKIP_SIZE = 56;
+const SKIP_SIZE = 52;
 
 function ChapterButton({ player, step }) {
     const chapter = useChapter(player);
@@ -51,7 +51,7 @@ export default function Transport({ player }) {
             <IconAction
                 icon={action}
                 size={36}
-                diameter={72}
+                diameter={66}
                 label={t(`player.${action === 'restart' ? 'play' : action}`)}
                 containerColor={colors.primary}
                 iconColor={colors.onPrimary}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { LINE_HEIGHT } from '../../../includes/player/layout/fitWord';
-import OpeningCue, { CUE_HEIGHT } from '../OpeningCue';
+import OpeningCue from '../OpeningCue';
 import ReadingText from '../ReadingText';
 
 // Spare em, so that a word which renders a hair wider than its cell is not wrapped.
@@ -40,5 +40,5 @@ export default memo(LineChunk);
 const styles = StyleSheet.create({
     chunk: { position: 'absolute', left: '50%' },
     word: { position: 'absolute', top: 0 },
-    cue: { top: -CUE_HEIGHT / 3 }
+    cue: { top: 0 }
 });

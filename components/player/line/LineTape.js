@@ -22,7 +22,7 @@ export default function LineTape({ player, cut, width, size, wordWidth, isRightT
     const reach = width / 2 / size + 2 * WINDOW_STEP;
 
     const [{ chunks, point }, probes] = useMeasured(useCallback(
-        (widthOf, isExact) => tape.around(index === null ? { x: windowAt } : { index }, reach, widthOf, isExact),
+        (widthOf, isExact) => tape.around({ x: windowAt, index }, reach, widthOf, isExact),
         [tape, index, windowAt, reach]
     ));
 

@@ -10,12 +10,15 @@ import { useChapter, usePlayer } from '../../../includes/state/usePlayer';
 import { useMeasured } from '../useMeasured';
 import LineTape from './LineTape';
 
-const TICK = 6;
+const TICK = 5;
 const FADE = 0.16;
 
-function Marker({ player, height }) {
+function Marker({ player, height, isCramped }) {
     const index = usePlayer(player, state => state.wordIndex);
-    const tick = <View style={[styles.tick, { backgroundColor: useTheme().colors.primary }]} />;
+    // Large text on a watch leaves no room for both the ticks and the paused sentence.
+    const isDrawn = usePlayer(player, state => state.status === 'playing') || !isCramped;
+    const { primary } = useTheme().colors;
+    const tick = isDrawn && <View style={[styles.tick, { backgroundColor: primary }]} />;
 
     return <View testID='player-word' dataSet={{ index }} style={[styles.marker, { height }]}>{tick}{tick}</View>;
 }
@@ -38,20 +41,21 @@ function EdgeFades({ width, height }) {
 }
 
 /** Scroll mode: one continuous line that moves past a fixed marker. */
-export default function LineView({ player, stage: { width }, size }) {
+export default function LineView({ player, stage, size }) {
     const { body } = player;
+    const { width } = stage;
     const chapter = useChapter(player);
     const cut = usePlayer(player, state => state.cut);
     const isRightToLeft = useMemo(() => readsRightToLeft(body, chapter), [body, chapter]);
     const [wordWidth, probes] = useMeasured(useCallback(widthOf => averageWidth(body, chapter, widthOf), [body, chapter]));
-    const height = size * LINE_HEIGHT + 2 * TICK;
+    const height = size * LINE_HEIGHT + TICK;
 
     return (
         <View aria-hidden style={styles.centre}>
             <View style={[styles.band, { width, height }]}>
                 <LineTape key={`${cut}.${isRightToLeft}`} {...{ player, cut, width, size, wordWidth, isRightToLeft }} />
                 <EdgeFades width={width} height={height} />
-                <Marker player={player} height={height} />
+                <Marker player={player} height={height} isCramped={height > stage.height / 4} />
             </View>
             {probes}
         </View>
@@ -62,6 +66,6 @@ const styles = StyleSheet.create({
     centre: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
     band: { justifyContent: 'center', overflow: 'hidden' },
     fades: { position: 'absolute' },
-    marker: { position: 'absolute', alignSelf: 'center', justifyContent: 'space-between' },
-    tick: { width: 2, height: TICK, borderRadius: RADIUS.pill }
+    marker: { position: 'absolute', alignSelf: 'center', width: 2, justifyContent: 'space-between' },
+    tick: { height: TICK, borderRadius: RADIUS.pill }
 });

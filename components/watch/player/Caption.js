@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { widthAt } from '../../../includes/player/layout/fitWord';
@@ -10,17 +10,15 @@ export default function Caption({ stage, top, lines = 1, tone = 'onSurfaceVarian
     const { colors } = useTheme();
     const width = widthAt(stage, Math.max(Math.abs(top), Math.abs(top + lines * CAPTION_HEIGHT)));
 
+    // Android's Text ignores `pointerEvents`, so the view round it is what lets gestures through.
     return (
-        <Text
-            variant='labelMedium'
-            numberOfLines={lines}
-            maxFontSizeMultiplier={1.1}
-            style={[styles.caption, { width, top: stage.height / 2 + top, color: colors[tone] }]}
-            {...props}
-        />
+        <View style={[styles.place, { width, top: stage.height / 2 + top }]}>
+            <Text variant='labelMedium' numberOfLines={lines} allowFontScaling={false} style={[styles.text, { color: colors[tone] }]} {...props} />
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    caption: { position: 'absolute', textAlign: 'center', lineHeight: CAPTION_HEIGHT, letterSpacing: 0, userSelect: 'none', pointerEvents: 'none' }
+    place: { position: 'absolute', pointerEvents: 'none' },
+    text: { textAlign: 'center', lineHeight: CAPTION_HEIGHT, letterSpacing: 0, userSelect: 'none' }
 });

@@ -8,7 +8,7 @@ export default function SpeedOverlay({ stage, change: { from, to } }) {
     const { colors } = useTheme();
 
     return (
-        <View testID='speed-overlay' aria-live='polite' style={[styles.overlay, { top: stage.height * 0.06 }]}>
+        <View testID='speed-overlay' aria-live='polite' style={[styles.overlay, { top: stage.height * 0.07 }]}>
             <Text allowFontScaling={false} style={[styles.value, { color: colors.primary }]}>{to}</Text>
             <Text allowFontScaling={false} variant='labelMedium' style={{ color: colors.onSurfaceVariant }}>
                 {t('units.speed', { wpm: `${to < from ? '−' : '+'}${Math.abs(to - from)}` })}

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
 import { t } from '../../../includes/appearance/strings';
-import { LINE_HEIGHT } from '../../../includes/player/layout/fitWord';
 import { useChapterLabel, usePlayer, useProgress, useSpeechControl } from '../../../includes/state/usePlayer';
 import { useLibrary } from '../../../includes/state/useServices';
 import PillButton from '../../common/PillButton';
@@ -15,7 +14,7 @@ import { useJumpFlash } from './useJumpFlash';
 
 const JUMP_ICONS = { rewind: 'rewind', forward: 'fast-forward', chapter: 'book-open-page-variant', return: 'undo' };
 
-function Paused({ player, stage, gap, heading, showsCaptions, onLeave }) {
+function Paused({ player, stage, size, gap, heading, showsCaptions, onLeave }) {
     const status = usePlayer(player, state => state.status);
     const { fraction, percent, timeLeft } = useProgress(player);
     const headingTop = -gap - SENTENCE_LINE_HEIGHT - CAPTION_HEIGHT - 3;
@@ -23,7 +22,7 @@ function Paused({ player, stage, gap, heading, showsCaptions, onLeave }) {
     return (
         <>
             <RimProgress stage={stage} fraction={fraction} />
-            {status !== 'ended' && <SentenceLines player={player} stage={stage} gap={gap} />}
+            {status !== 'ended' && <SentenceLines player={player} stage={stage} size={size} gap={gap} />}
             {showsCaptions && (
                 <>
                     <Caption stage={stage} top={headingTop - CAPTION_HEIGHT} tone='primary'>{status === 'ended' ? percent : timeLeft}</Caption>
@@ -51,7 +50,7 @@ export default function Surround({ player, title, stage, size, speedChange, onLe
     const jump = useJumpFlash(player);
     const speechAlert = useSpeechControl(player).alert;
     const alert = useLibrary(state => state.saveFailed) ? t('trouble.cannotSave') : speechAlert;
-    const gap = Math.min(size * LINE_HEIGHT / 2 + 3, stage.height * 0.135);
+    const gap = stage.height * 0.12;
     const isPlaying = status === 'playing';
     const isLongJump = jump === 'chapter' || jump === 'return';
 
@@ -62,6 +61,7 @@ export default function Surround({ player, title, stage, size, speedChange, onLe
                 <Paused
                     player={player}
                     stage={stage}
+                    size={size}
                     gap={gap}
                     heading={alert ?? (status === 'ended' ? t('player.finished') : chapter)}
                     showsCaptions={!speedChange}
@@ -74,7 +74,7 @@ export default function Surround({ player, title, stage, size, speedChange, onLe
                     <Icon source={JUMP_ICONS[jump]} size={isPlaying ? 26 : 16} color={colors.primary} />
                 </View>
             )}
-            {isPlaying && (isLongJump || alert) && <Caption stage={stage} top={gap + 10} lines={2}>{isLongJump ? chapter : alert}</Caption>}
+            {isPlaying && (isLongJump || alert) && <Caption stage={stage} top={gap + 14} lines={2}>{isLongJump ? chapter : alert}</Caption>}
         </View>
     );
 }

@@ -14,6 +14,7 @@ const WRAP_SHARE = 0.75;
 // Ragged wrapping can double this, and five lines still fit a watch.
 const MOST_LINES = 2.5;
 const LONGEST_WHOLE_WORD = 200;
+const WIDEST_REAL_WORD = 12;
 // Above the promised 95%, because a sample stands in for the text.
 const SHARE_UNSHRUNK = 0.97;
 
@@ -24,13 +25,14 @@ export function widthAt({ width, isRound }, reach) {
 
 const roomFor = (stage, size) => widthAt(stage, size * LINE_HEIGHT / 2) / SLACK;
 
-/** The width, in em, that nearly all of a text's words stay within. */
+/** The width, in em, that nearly all of a text's words stay within. One long word never decides it, nor does a web address. */
 export function usualWidest(body) {
     const widths = sampleRuns(0, body.wordCount, 12)
         .flatMap(([from, to]) => Array.from({ length: to - from }, (_, at) => body.word(from + at)))
-        .map(word => estimateWidth(word.slice(0, LONGEST_WHOLE_WORD)));
+        .map(word => estimateWidth(word.slice(0, LONGEST_WHOLE_WORD)))
+        .filter(width => width <= WIDEST_REAL_WORD);
 
-    return Float32Array.from(widths).sort()[Math.floor(widths.length * SHARE_UNSHRUNK)];
+    return Float32Array.from(widths).sort()[Math.min(Math.floor(widths.length * SHARE_UNSHRUNK), widths.length - 2)] ?? 0;
 }
 
 /** The size asked for, lowered until nearly every word fits, so that the size does not keep jumping. */
@@ -69,3 +71,6 @@ export function fitWord(word, part, { stage, baseSize, widthOf }) {
 
     return { text: partOf(word, Math.min(part, parts - 1), length), fontSize: SMALLEST_FONT, parts, wrapWidth };
 }
+
+/** Whether a word needs more than one line, and so more room than the paused view usually leaves it. */
+export const wraps = (word, stage, baseSize) => 'wrapWidth' in fitWord(word, 0, { stage, baseSize, widthOf: estimateWidth });

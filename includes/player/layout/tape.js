@@ -83,10 +83,11 @@ export function createTape(body, firstIndex) {
 
     return {
         /**
-         * The chunks within `reach` of a point, which is the position `x` or else the middle of the word `index`.
-         * Position 0 is the middle of the first word. A chunk that stays keeps its identity and its place.
+         * The chunks within `reach` of a point, which is the position `x` or, given an `index`, the middle of that word
+         * (of its part nearest `x`, for a huge token). Position 0 is the middle of the first word.
+         * A chunk that stays keeps its identity and its place.
          */
-        around({ x, index }, reach, widthOf, isExact) {
+        around({ x = 0, index = null }, reach, widthOf, isExact) {
             const chunks = kept.filter(chunk => chunk.isExact);
 
             function grow(step) {
@@ -106,13 +107,13 @@ export function createTape(body, firstIndex) {
                 chunks.push(layChunk({ index: firstIndex, part: 0 }, 1, -before - textWidth / 2, widthOf, isExact));
             }
 
-            const cellOfWord = () => chunks.flatMap(chunk => chunk.cells).find(cell => cell.index === index);
+            const cellsOfWord = () => chunks.flatMap(chunk => chunk.cells).filter(cell => cell.index === index);
 
-            while (x === undefined && !cellOfWord() && grow(index > chunks[0].cells[0].index ? 1 : -1)) {
+            while (index !== null && cellsOfWord().length === 0 && grow(index > chunks[0].cells[0].index ? 1 : -1)) {
                 // Each pass adds a chunk.
             }
 
-            const cell = x === undefined && cellOfWord();
+            const cell = cellsOfWord().findLast(each => each.start <= x) ?? cellsOfWord()[0];
             const point = cell ? cell.start + cell.before + cell.textWidth / 2 : x;
 
             while ((chunks.at(-1).end < point + reach && grow(1)) || (chunks[0].start > point - reach && grow(-1))) {
