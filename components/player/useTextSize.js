@@ -12,7 +12,7 @@ const SIZES = { watch: { drip: 28, scroll: 24 }, phone: { drip: 52, scroll: 36 }
 export function useTextSize(player, stage) {
     const { isWatch, isTablet, width, systemFontScale } = useDevice();
     const mode = usePlayer(player, state => state.mode);
-    const widest = useMemo(() => usualWidest(player.body), [player]);
+    const widest = useMemo(() => usualWidest(player.body, player.store.getState().wordIndex), [player]);
     const usual = isWatch ? SIZES.watch[mode] * width / SMALLEST_WATCH : SIZES[isTablet ? 'tablet' : 'phone'][mode];
     const fontScale = useSetting('fontScale');
 

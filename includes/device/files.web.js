@@ -27,6 +27,5 @@ export async function readAsset(assetModule) {
         throw new Error(`A bundled text could not be loaded (${response.status}).`);
     }
 
-    // Quicker than `response.text()` on a whole novel.
-    return new TextDecoder().decode(await response.arrayBuffer());
+    return response.text();
 }

@@ -1,4 +1,4 @@
-import { pieceNames, removeFiles, wholeName } from './bodyFiles.js';
+import { pieceNames, removeFiles } from './bodyFiles.js';
 import { idOf } from './records.js';
 
 const KINDS_OF_A_DOCUMENT = ['position', 'opened', 'document'];
@@ -12,7 +12,7 @@ export function createCleanUp({ records, files, isDeleted }) {
         const document = records.get('document', id);
 
         try {
-            await removeFiles(files, document ? [wholeName(id), ...pieceNames(id, document.pieces)] : [], pace);
+            await removeFiles(files, pieceNames(id, document?.ends.length ?? 0), pace);
 
             for (const kind of KINDS_OF_A_DOCUMENT) {
                 await records.drop(kind, id);
@@ -25,7 +25,7 @@ export function createCleanUp({ records, files, isDeleted }) {
     async function afterAdding(id) {
         try {
             if (!records.has('document', id)) {
-                await files.remove(wholeName(id));
+                await removeFiles(files, pieceNames(id, records.get('adding', id).pieces));
             }
             await records.drop('adding', id);
         } catch {

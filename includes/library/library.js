@@ -1,5 +1,5 @@
-import { DamagedBodyError, openBody } from '../text/body.js';
-import { readBodyFiles, wholeName } from './bodyFiles.js';
+import { createBodies } from './bodies.js';
+import { mostPiecesIn, pieceName, piecesOf } from './bodyFiles.js';
 import { createCleanUp } from './cleanUp.js';
 import { createRecords } from './records.js';
 import { createReplica } from './replica.js';
@@ -27,9 +27,8 @@ export function createLibrary({ keyValue, files, bundled, clock, newId }) {
     const stamps = createStamps(clock);
     // Edits that read a record and then write it take turns, so that a rename cannot cross a delete.
     const inOrder = createSerial();
-    const damagedBodies = new Set();
+    const bodies = createBodies({ files, works, readAsset: bundled.readAsset, importOf });
     let deviceId = null;
-    let lastOpened = null;
 
     const stamp = replaced => ({ updatedAt: stamps.next(replaced), deviceId });
 
@@ -48,30 +47,6 @@ export function createLibrary({ keyValue, files, bundled, clock, newId }) {
         }
     }
 
-    async function readBody(id) {
-        try {
-            const stored = await (works.has(id) ? bundled.readBody(works.get(id)) : readBodyFiles(files, importOf(id)));
-            const body = openBody(stored);
-
-            damagedBodies.delete(id);
-
-            return { stored, body };
-        } catch (cause) {
-            damagedBodies.add(id);
-            throw cause instanceof DamagedBodyError ? cause : new DamagedBodyError(`The text could not be read: ${cause.message}`);
-        }
-    }
-
-    // The last body is kept, because a text's details, its Player and the next sitting all ask for the same one.
-    async function open(id) {
-        if (lastOpened?.id !== id || !view.documentOf(id)) {
-            lastOpened = null;
-            lastOpened = { id, body: (await readBody(id)).body };
-        }
-
-        return lastOpened.body;
-    }
-
     function importOf(id) {
         if (works.has(id) || !view.documentOf(id)) {
             throw new Error(`There is no imported document with the id ${id}.`);
@@ -80,17 +55,22 @@ export function createLibrary({ keyValue, files, bundled, clock, newId }) {
         return records.get('document', id);
     }
 
-    async function addDocument({ title, author, kind, origin, wordCount, stored }) {
+    async function addDocument({ title, author, kind, origin, wordCount, stored }, pace) {
         const id = newId();
         const created = stamp();
         const labels = { title: toLabel(title), author: toLabel(author ?? '') || null };
-        const record = checked({ id, ...labels, kind, origin, wordCount, createdAt: created.updatedAt, ...created, pieces: 0 });
+        const record = checked({ id, ...labels, kind, origin, wordCount, createdAt: created.updatedAt, ...created, ends: [stored.length] });
+        const ends = [];
 
-        await records.put('adding', { documentId: id });
+        await records.put('adding', { documentId: id, pieces: mostPiecesIn(stored) });
 
         try {
-            await files.write(wholeName(id), stored);
-            await records.put('document', record);
+            for (const { text, end } of piecesOf(stored)) {
+                await pace?.();
+                await files.write(pieceName(id, ends.length), text);
+                ends.push(end);
+            }
+            await records.put('document', { ...record, ends });
         } finally {
             await cleanUp.afterAdding(id);
         }
@@ -164,8 +144,10 @@ export function createLibrary({ keyValue, files, bundled, clock, newId }) {
             return deviceId;
         },
         load: () => inOrder(load),
-        openBody: open,
-        addDocument: draft => inOrder(() => addDocument(draft)),
+        /** Reads only the header. `locate` or `body.cover` loads words. */
+        openBody: bodies.open,
+        /** `pace`, if given, is awaited before each piece is written. */
+        addDocument: (draft, pace) => inOrder(() => addDocument(draft, pace)),
         rename: (id, title) => inOrder(() => rename(id, title)),
         setHidden: (id, hidden) => inOrder(() => setHidden(id, hidden)),
         remove: id => inOrder(() => remove(id)),
@@ -176,6 +158,6 @@ export function createLibrary({ keyValue, files, bundled, clock, newId }) {
         },
         savePosition,
         updateSettings,
-        replica: createReplica({ records, behind, view, works, stamps, inOrder, cleanUp, damagedBodies, readBody, bury, setOpened })
+        replica: createReplica({ records, behind, view, works, stamps, inOrder, cleanUp, bodies, bury, setOpened })
     };
 }

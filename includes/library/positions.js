@@ -46,17 +46,23 @@ export function placeIn(body, wordIndex, finished) {
     return { wordIndex, finished, anchor: anchorAt(body, wordIndex) };
 }
 
-/** Where a saved position is in this body. If its passage is gone, the saved index is the best guess. */
-export function locate(body, position) {
+/** Finds a saved position in this body, and loads the words there. If its passage is gone, the saved index is the best guess. */
+export async function locate(body, position) {
     const last = body.wordCount - 1;
+    const finished = position?.finished ?? false;
+    let wordIndex = finished ? last : clamp(position?.wordIndex ?? 0, 0, last);
 
-    if (!position || position.finished) {
-        return { wordIndex: position ? last : 0, finished: Boolean(position) };
+    await body.cover(wordIndex);
+
+    if (!finished && position?.wordIndex > 0 && position.anchor && anchorAt(body, wordIndex) !== position.anchor) {
+        const wide = body.fork();
+
+        await wide.cover(wordIndex, SEARCH_WORDS);
+        wordIndex = findNearest(wide, wordIndex, position.anchor);
+        await body.cover(wordIndex);
     }
-    const saved = clamp(position.wordIndex, 0, last);
-    const stays = position.wordIndex === 0 || !position.anchor || anchorAt(body, saved) === position.anchor;
 
-    return { wordIndex: stays ? saved : findNearest(body, saved, position.anchor), finished: false };
+    return { wordIndex, finished };
 }
 
 export function progressOf(document, position) {

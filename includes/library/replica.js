@@ -6,7 +6,7 @@ import { isNewer } from './stamps.js';
 const KINDS = Object.keys(SHARED_SCHEMAS);
 
 /** The library as sync sees it: the saved records that both devices should hold, and the rules for taking in the other's. */
-export function createReplica({ records, behind, view, works, stamps, inOrder, cleanUp, damagedBodies, readBody, bury, setOpened }) {
+export function createReplica({ records, behind, view, works, stamps, inOrder, cleanUp, bodies, bury, setOpened }) {
     function isShared(kind, id) {
         return kind === 'settings' ? SHARED_SETTINGS.includes(id) : KINDS.includes(kind) && (kind === 'delete' || !view.isDeleted(id));
     }
@@ -58,17 +58,17 @@ export function createReplica({ records, behind, view, works, stamps, inOrder, c
             }
         }),
 
-        document: (record, { pieces }) => inOrder(async () => {
+        document: (record, { ends }) => inOrder(async () => {
             const current = records.get('document', record.id);
             const winner = isNewer(record, current) ? record : current;
 
-            if (!view.isDeleted(record.id) && (pieces || (current && winner !== current))) {
-                await records.put('document', { ...winner, pieces: pieces ?? current.pieces });
+            if (!view.isDeleted(record.id) && (ends || (current && winner !== current))) {
+                await records.put('document', { ...winner, ends: ends ?? current.ends });
                 view.showDocument(record.id);
             }
 
-            if (pieces) {
-                damagedBodies.delete(record.id);
+            if (ends) {
+                bodies.damaged.delete(record.id);
             }
         })
     };
@@ -81,14 +81,14 @@ export function createReplica({ records, behind, view, works, stamps, inOrder, c
         observe: stamps.observe,
         setLead: stamps.setLead,
 
-        readText: async id => (await readBody(id)).stored,
-        needsText: id => !works.has(id) && !view.isDeleted(id) && (!records.get('document', id) || damagedBodies.has(id)),
+        readText: bodies.readWhole,
+        needsText: id => !works.has(id) && !view.isDeleted(id) && (!records.get('document', id) || bodies.damaged.has(id)),
         /** Whether files under this id belong to a document, even one whose record cannot be read. */
         ownsFiles: id => records.has('document', id) && !view.isDeleted(id),
 
         /**
-         * Resolves when the record is saved or known to be outdated. A document whose text has just been stored comes with its
-         * number of `pieces`. A deleted one's files go afterwards, at the caller's `pace`.
+         * Resolves when the record is saved or known to be outdated. A document whose text has just been stored comes with the
+         * `ends` of its pieces. A deleted one's files go afterwards, at the caller's `pace`.
          */
         async merge(kind, record, options) {
             if (isShared(kind, idOf(record))) {

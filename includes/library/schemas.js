@@ -10,6 +10,7 @@ export const MAX_PIECES = 100000;
 export const idSchema = z.string().regex(/^[a-zA-Z0-9][\w-]{0,99}$/);
 export const stampSchema = z.string().refine(isStamp);
 export const countSchema = z.int().min(0);
+export const endsSchema = z.array(countSchema).max(MAX_PIECES);
 export const labelSchema = z.string().min(1).max(MAX_TITLE_LENGTH);
 
 const stamped = { updatedAt: stampSchema, deviceId: idSchema };
@@ -34,8 +35,8 @@ export const SHARED_SCHEMAS = {
 
 export const LIBRARY_SCHEMAS = {
     ...SHARED_SCHEMAS,
-    document: SHARED_SCHEMAS.document.extend({ pieces: countSchema.max(MAX_PIECES) }),
+    document: SHARED_SCHEMAS.document.extend({ ends: endsSchema.min(1) }),
     opened: z.object({ documentId: idSchema, updatedAt: stampSchema }),
-    adding: z.object({ documentId: idSchema }),
+    adding: z.object({ documentId: idSchema, pieces: countSchema.max(MAX_PIECES) }),
     device: z.object({ name: z.literal('this'), deviceId: idSchema })
 };

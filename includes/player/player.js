@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createLoading } from './loading.js';
 import { createRepeater } from './repeater.js';
 import { clamp, DEFAULT_WPM } from './speed.js';
 import { chapterTarget, forwardTarget, rewindTarget } from './steering.js';
@@ -34,12 +35,23 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
         lineWpm: 0,
         cut: 0,
         jump: null,
-        returnTo: null
+        returnTo: null,
+        isDamaged: false
     }));
     const { getState: state, setState: set } = store;
     const place = () => ({ wordIndex: state().wordIndex, finished: state().status === 'ended' });
+    const statusAfterJump = () => (state().status === 'ended' ? 'paused' : state().status);
     const holds = new Set();
     const repeater = createRepeater(clock);
+    const loading = createLoading({
+        body,
+        hold,
+        release,
+        onDamage() {
+            interrupt();
+            set({ isDamaged: true });
+        }
+    });
     let saved = place();
     let landingMs = 0;
     let wordsSinceLongJump = 0;
@@ -55,8 +67,13 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
             if (wordsSinceLongJump >= FORGET_RETURN_WORDS && state().returnTo !== null) {
                 set({ returnTo: null });
             }
+            loading.keepUpWith(state().wordIndex);
         },
-        onRest: () => state().wordIndex - saved.wordIndex >= SAVE_EVERY_WORDS && save(),
+        onRest() {
+            loading.readAhead(state().wordIndex);
+
+            return state().wordIndex - saved.wordIndex >= SAVE_EVERY_WORDS && save();
+        },
         onFinish: () => halt({ ...at(lastWord), status: 'ended' }),
         onSpeechFailure: () => halt({ status: 'paused', speechNote: 'failed' })
     });
@@ -95,10 +112,12 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
     }
 
     function jumpTo(index, jump, patch) {
-        stream.stop();
-        landingMs = LANDING_MS;
-        set({ ...at(index), jump, cut: state().cut + 1, status: state().status === 'ended' ? 'paused' : state().status, ...patch });
-        carryOn();
+        loading.before(index, () => {
+            stream.stop();
+            landingMs = LANDING_MS;
+            set({ ...at(index), jump, cut: state().cut + 1, status: statusAfterJump(), ...patch });
+            carryOn();
+        });
     }
 
     function jumpFar(index, jump) {
@@ -135,8 +154,23 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
         }
     }
 
+    /** Takes up a position from the other device, unless the reader is in the middle of reading here. */
+    function follow({ wordIndex, finished }, isLoaded = false) {
+        const { status, cut } = state();
+
+        if (status === 'playing') {
+            saved = { ...saved, isReplaced: true };
+        } else if (isLoaded) {
+            set({ ...at(wordIndex), status: finished ? 'ended' : statusAfterJump(), cut: cut + 1, jump: null });
+            saved = place();
+        } else {
+            loading.before(wordIndex, () => follow({ wordIndex, finished }, true));
+        }
+    }
+
     /** For a call, a dark screen or leaving: no finger is coming off the glass to end a held control. */
     function interrupt() {
+        loading.cancel();
         repeater.stop();
         holds.delete('skip');
         pause();
@@ -191,20 +225,7 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
         },
 
         goBack: () => state().returnTo !== null && jumpTo(state().returnTo, 'return', { returnTo: null }),
-
-        /** Takes up a position from the other device, unless the reader is in the middle of reading here. */
-        follow({ wordIndex, finished }) {
-            const { status, cut } = state();
-
-            if (status === 'playing') {
-                saved = { ...saved, isReplaced: true };
-            } else {
-                const resting = status === 'ended' ? 'paused' : status;
-
-                set({ ...at(finished ? lastWord : wordIndex), status: finished ? 'ended' : resting, cut: cut + 1, jump: null });
-                saved = place();
-            }
-        },
+        follow,
 
         /** Takes any of `wpm`, `mode`, `punctuationPause`, `easeIn` and `voice` (null for silent reading). */
         configure(patch) {

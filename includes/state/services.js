@@ -17,8 +17,7 @@ import { createVoices } from './voices';
 export function createServices() {
     const turns = createTurns(clock);
     const voices = createVoices();
-    const bundled = { works, readBody: work => readAsset(work.asset) };
-    const library = createLibrary({ keyValue, files, bundled, clock, newId: randomUUID });
+    const library = createLibrary({ keyValue, files, bundled: { works, readAsset }, clock, newId: randomUUID });
     const sync = createSync({
         role: host.isWatch ? 'watch' : 'phone',
         link: createWatchLink(),

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { locate, progressOf } from '../library/positions';
+import { progressOf } from '../library/positions';
 import { timeToEnd } from '../player/estimate';
 import { spokenWpm } from '../player/speed';
+import { openAtPlace } from './openAtPlace';
 import { useServices, useVoices } from './useServices';
 import { useShownLibrary } from './useShown';
 
@@ -13,14 +14,18 @@ export function useDocument(document) {
     const position = useShownLibrary(state => state.positions[id]);
     const settings = useShownLibrary(state => state.settings);
     const speaking = useVoices(voices => voices.status === 'ready') && settings.ttsEnabled;
-    const [body, setBody] = useState(null);
-    const [isDamaged, setIsDamaged] = useState(false);
+    const [{ body = null, place, isDamaged = false }, setOpened] = useState({});
 
     useEffect(() => {
-        library.openBody(id).then(setBody, () => setIsDamaged(true));
-    }, [library, id]);
+        let isWanted = true;
 
-    const place = useMemo(() => body && locate(body, position), [body, position]);
+        openAtPlace(library, id).catch(() => ({ isDamaged: true })).then(opened => isWanted && setOpened(opened));
+
+        return () => {
+            isWanted = false;
+        };
+    }, [library, id, position]);
+
     const isUnderWay = Boolean(place) && place.wordIndex > 0 && !place.finished;
     const timeFrom = wordIndex => timeToEnd(body, wordIndex, { ...settings, speaking });
 

@@ -10,6 +10,19 @@ import { useServices } from './useServices';
 
 const SLICE_MS = 30;
 
+/** A function for long work to await often. It hands the thread back, after calling `beforeRest`, once a slice of time has passed. */
+function pacer(turns) {
+    let sliceStart = clock.now();
+
+    return async beforeRest => {
+        if (clock.now() - sliceStart >= SLICE_MS) {
+            beforeRest?.();
+            await turns.take();
+            sliceStart = clock.now();
+        }
+    };
+}
+
 /** Turns a source into a draft and saves it. `progress` is null unless work is under way. A refusal keeps the earlier draft. */
 export function useImport(share) {
     const { library, turns } = useServices();
@@ -22,17 +35,13 @@ export function useImport(share) {
 
     const prepare = useCallback(async source => {
         const job = {};
-        let sliceStart = clock.now();
+        const pace = pacer(turns);
 
         async function onProgress(fraction) {
             if (latestJob.current !== job) {
                 throw new Error('This import was abandoned.');
             }
-            if (clock.now() - sliceStart >= SLICE_MS) {
-                setProgress(fraction);
-                await turns.take();
-                sliceStart = clock.now();
-            }
+            await pace(() => setProgress(fraction));
         }
 
         latestJob.current = job;
@@ -71,6 +80,6 @@ export function useImport(share) {
         pick: () => prepare(fromPicker),
         paste: () => prepare(fromClipboard),
         setTitle: title => setDraft({ ...draft, title }),
-        save: () => savedId === null && saving.attempt(async () => setSavedId((await library.addDocument(draft)).id))
+        save: () => savedId === null && saving.attempt(async () => setSavedId((await library.addDocument(draft, pacer(turns))).id))
     };
 }

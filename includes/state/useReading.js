@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { connectPlayer } from './connectPlayer';
+import { openAtPlace } from './openAtPlace';
 import { useLibrary, useServices } from './useServices';
 
 /** Opens a document in a player, at the word `at` if given. `status` is 'loading', 'ready', 'damaged' or 'gone'. */
@@ -15,21 +16,25 @@ export function useReading(id, at) {
         let connection = null;
 
         async function open() {
-            const body = await services.library.openBody(id).catch(() => null);
+            const { body, place } = await openAtPlace(services.library, id);
 
-            if (isWanted && body) {
-                connection = connectPlayer(services, id, body);
-                if (at !== undefined) {
-                    connection.player.seek(at);
-                }
-                services.library.markOpened(id);
+            if (at !== undefined) {
+                await body.cover(at);
             }
-            if (isWanted) {
-                setReading(body ? { status: 'ready', player: connection.player } : { status: 'damaged' });
+            if (!isWanted) {
+                return;
             }
+
+            connection = connectPlayer(services, id, body, place);
+            connection.player.store.subscribe(({ isDamaged }) => isDamaged && setReading({ status: 'damaged' }));
+            if (at !== undefined) {
+                connection.player.seek(at);
+            }
+            services.library.markOpened(id);
+            setReading({ status: 'ready', player: connection.player });
         }
 
-        open();
+        open().catch(() => isWanted && setReading({ status: 'damaged' }));
 
         return () => {
             isWanted = false;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { pieceName, pieceNames, removeFiles } from '../library/bodyFiles.js';
 import { checksum } from '../library/checksum.js';
 import { createRecords } from '../library/records.js';
-import { MAX_PIECES, countSchema, idSchema, labelSchema } from '../library/schemas.js';
+import { countSchema, endsSchema, idSchema, labelSchema } from '../library/schemas.js';
 import { createSerial } from '../library/serial.js';
 import { checksumOf } from './pieces.js';
 
@@ -13,11 +13,11 @@ const SCHEMAS = {
         title: labelSchema,
         total: countSchema.min(1),
         received: countSchema,
-        pieces: countSchema.max(MAX_PIECES),
+        ends: endsSchema,
         checksum: countSchema
     })
 };
-const NOTHING_YET = { received: 0, pieces: 0, checksum: 0 };
+const NOTHING_YET = { received: 0, ends: [], checksum: 0 };
 const EARLY_PIECES = 8;
 
 const progressIn = ({ title, received, total }) => ({ title, fraction: received / total });
@@ -25,7 +25,7 @@ const progressIn = ({ title, received, total }) => ({ title, fraction: received 
 const extended = (transfer, text, pieceChecksum) => ({
     ...transfer,
     received: transfer.received + text.length,
-    pieces: transfer.pieces + 1,
+    ends: [...transfer.ends, transfer.received + text.length],
     checksum: checksum(`${transfer.checksum}:${pieceChecksum}`)
 });
 
@@ -50,7 +50,7 @@ export function createIncomingTexts({ replica, keyValue, files, takeTurn, pace, 
         if (transfer) {
             report();
             // One more than was counted: a kill may have come between a piece and its record.
-            await removeFiles(files, replica.ownsFiles(id) ? [] : pieceNames(id, transfer.pieces + 1), pace);
+            await removeFiles(files, replica.ownsFiles(id) ? [] : pieceNames(id, transfer.ends.length + 1), pace);
             await records.drop('incoming', id);
             report();
         }
@@ -61,7 +61,7 @@ export function createIncomingTexts({ replica, keyValue, files, takeTurn, pace, 
         const { documentId, total } = transfer;
         let found = NOTHING_YET;
 
-        for (const name of pieceNames(documentId, transfer.pieces)) {
+        for (const name of pieceNames(documentId, transfer.ends.length)) {
             const text = await files.read(name).catch(() => '');
 
             await takeTurn();
@@ -99,13 +99,13 @@ export function createIncomingTexts({ replica, keyValue, files, takeTurn, pace, 
         const before = records.get('incoming', id);
         const after = extended({ ...before, title }, piece.text, piece.checksum);
 
-        await files.write(pieceName(id, before.pieces), piece.text);
+        await files.write(pieceName(id, before.ends.length), piece.text);
 
         if (after.received < after.total) {
             await records.put('incoming', after);
             report();
         } else {
-            await replica.merge('document', document, { pieces: after.pieces });
+            await replica.merge('document', document, { ends: after.ends });
         }
     }
 

@@ -21,7 +21,7 @@ export function createOutbox({ replica, peer, clock, takeTurn, send, onCount }) 
 
     function transmit(entry, body = null) {
         entry.sent = replica.get(entry.kind, entry.id);
-        const { pieces, ...record } = entry.sent;
+        const { ends, ...record } = entry.sent;
 
         send(entry.kind, entry.kind === 'document' ? { document: record, body } : record);
     }

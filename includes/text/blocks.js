@@ -22,7 +22,7 @@ function decode(text, count, sumBefore) {
 }
 
 /** Returns a function from a word index to its decoded block. Only the last few blocks are kept. */
-export function createBlockReader(stored, { wordCount, offsets, sums, textStart }) {
+export function createBlockReader(source, { wordCount, offsets, sums, textStart }) {
     const cache = new Map();
 
     return function blockOf(index) {
@@ -34,7 +34,7 @@ export function createBlockReader(stored, { wordCount, offsets, sums, textStart 
         let block = cache.get(number);
 
         if (!block) {
-            const text = stored.slice(textStart + offsets[number], textStart + offsets[number + 1]);
+            const text = source.slice(textStart + offsets[number], textStart + offsets[number + 1]);
 
             block = decode(text, Math.min(BLOCK_WORDS, wordCount - number * BLOCK_WORDS), sums[number]);
             cache.set(number, block);

@@ -22,8 +22,8 @@ function isWellFormed({ language, wordCount, chapters, offsets, sums }) {
         && isBlockIndex(sums);
 }
 
-/** The checked header of a stored body, with `textStart`, the offset at which its words begin. */
-export function readHeader(stored) {
+/** The checked header of a stored body of `length`, of which `stored` may be only the start. Its words begin at `textStart`. */
+export function readHeader(stored, length = stored?.length) {
     let header;
     let textStart;
 
@@ -42,7 +42,7 @@ export function readHeader(stored) {
         throw new DamagedBodyError('The header of the body is garbled.');
     }
 
-    if (stored.length !== textStart + header.offsets[header.offsets.length - 1]) {
+    if (length !== textStart + header.offsets[header.offsets.length - 1]) {
         throw new DamagedBodyError('The body is not as long as its header says.');
     }
 

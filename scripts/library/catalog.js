@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { pieceName, piecesOf } from '../../includes/library/bodyFiles.js';
 import { prepareBody } from '../../includes/text/prepareBody.js';
 
 // Saved positions and sync refer to works by id, so neither this nor the making of slugs may change.
@@ -18,23 +19,23 @@ function idOf(slug) {
     return bytes.toString('hex').replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }
 
-/** The files of the generated library, as a map of name to content: one body a work, and catalog.js. */
+/** The files of the generated library, as a map of name to content: the pieces of each work's body, and catalog.js. */
 export function libraryFiles(works, missing) {
     const files = new Map();
     const entries = works.map(({ title, author, kind, sections }) => {
         const slug = slugOf({ kind, title });
-        const file = `${slug}.txt`;
         const { stored, wordCount } = prepareBody(sections, { language: 'en' });
-        const fields = Object.entries({ id: idOf(slug), title, author, kind, wordCount })
+        const pieces = [...piecesOf(stored)];
+        const fields = Object.entries({ id: idOf(slug), title, author, kind, wordCount, ends: pieces.map(piece => piece.end) })
             .map(([name, value]) => `${name}: ${JSON.stringify(value)}`);
 
-        if (files.has(file)) {
+        if (files.has(pieceName(slug, 0))) {
             throw new Error(`Two works would share the id of "${title}".`);
         }
 
-        files.set(file, stored);
+        pieces.forEach(({ text }, number) => files.set(pieceName(slug, number), text));
 
-        return `    { ${fields.join(', ')}, asset: require('./${file}') }`;
+        return `    { ${fields.join(', ')}, assets: [${pieces.map((_, number) => `require('./${pieceName(slug, number)}')`).join(', ')}] }`;
     });
 
     return files.set('catalog.js', [

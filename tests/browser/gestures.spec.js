@@ -173,7 +173,7 @@ test('a swipe from the left edge leaves the Player without rewinding', async ({ 
     const { finger, button, isAt } = await onWatch(context, { at: 25 });
 
     await finger.swipe([8, 96], RIGHT);
-    await button(/^Reading Guide/).click();
+    await button(/^Test Text/).click();
 
     await isAt(25);
 });

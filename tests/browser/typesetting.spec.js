@@ -2,7 +2,6 @@ import { expect, test } from '@playwright/test';
 
 import { estimateWidth } from '../../includes/player/layout/ruler.js';
 import { mobyDick } from '../support/mobyDick.js';
-import { bodyOf } from '../support/testPlayer.js';
 import { openPlayer, underMarker } from './playerSupport.js';
 import { openDevice } from './support.js';
 
@@ -60,10 +59,16 @@ for (const [scale, steps] of [[0.8, -2], [1, 0], [2, 10]]) {
 
         await setFontScale(context, steps);
 
-        // The base size comes from the text as a whole, so the widest words follow the novel itself.
-        const text = [body.slice(0, 60000), widest.join(' ')];
-        const at = bodyOf(text).chapters[1].startWord;
-        const drawn = await drawnWords(await openPlayer(context, 'watch', { text, at, wpm: 1000 }));
+        // The base size comes from where the text is opened, so that is the novel's own beginning.
+        const player = await openPlayer(context, 'watch', { text: [body.slice(0, 5000), widest.join(' ')], wpm: 1000 });
+
+        await player.finger.down([96, 96]);
+        await player.button('Next chapter').waitFor();
+        await player.finger.up();
+        await player.button('Next chapter').click();
+        await expect(player.word).toHaveText(widest[0]);
+
+        const drawn = await drawnWords(player);
 
         expect([...new Set(drawn.map(word => word.text))]).toEqual(widest);
         expect(drawn.filter(word => word.reach > 96 || word.size < 16)).toEqual([]);

@@ -133,7 +133,7 @@ describe.each([
 
         expect([documents.first, documents.second.title, unreadable]).toEqual([undefined, 'Second', 1]);
         expect(storage.disk.values.get('document:first')).toBe(damaged);
-        expect([storage.disk.files.has('first.txt'), storage.disk.values.has('position:first')]).toEqual([true, true]);
+        expect([storage.disk.files.has('first.0.txt'), storage.disk.values.has('position:first')]).toEqual([true, true]);
     });
 
     test.each([0, 1, 2, Infinity])('is set aside before its key is used again, with room for %d writes', async writes => {

@@ -35,7 +35,7 @@ test('everything is as it was after a restart, which reads no text', async () =>
     const [before, { deviceId }] = [state(), library];
     const read = jest.spyOn(storage.files, 'read');
 
-    await restart({ works: WORKS.map(work => ({ ...work, stored: undefined })) });
+    await restart({ works: WORKS.map(work => ({ ...work, assets: undefined })) });
 
     expect([state(), library.deviceId]).toEqual([before, deviceId]);
     expect(read).not.toHaveBeenCalled();

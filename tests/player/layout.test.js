@@ -51,7 +51,7 @@ describe('fitting a word', () => {
 
     test.each(['Her responsibilities grew.', `See https://example.org/${'a'.repeat(40)} or https://example.org/${'b'.repeat(40)}`, 'Hello'])(
         'the odd long token in a short text does not shrink its other words: %s',
-        text => expect(baseFontSize(stage, 28, usualWidest(bodyOf(text)))).toBe(28)
+        text => expect(baseFontSize(stage, 28, usualWidest(bodyOf(text), 0))).toBe(28)
     );
 
     test('below 16 dp it wraps instead, with nothing added', () => {
@@ -73,12 +73,25 @@ describe('fitting a word', () => {
 
     test.each([0.8, 1, 2])('at font scale %f no word of Moby-Dick leaves the circle, and 95% keep the base size', scale => {
         const body = mobyDick();
-        const size = baseFontSize(stage, 28 * scale, usualWidest(body));
+        const size = baseFontSize(stage, 28 * scale, usualWidest(body, 0));
         const fits = Array.from({ length: body.wordCount }, (_, index) => fit(body.word(index), size));
 
         expect(fits.filter(each => reachOf(each) > 96 || each.parts > 1)).toEqual([]);
         expect(fits.filter(each => each.fontSize === size).length / fits.length).toBeGreaterThanOrEqual(0.95);
         expect(size).toBeGreaterThanOrEqual(Math.min(28, Math.round(28 * scale)));
+    });
+
+    test('wherever Moby-Dick is opened, the capped size suits 95% of the words round there', () => {
+        const body = mobyDick();
+        const shares = Array.from({ length: 40 }, (_, at) => {
+            const from = at * 5000;
+            const size = baseFontSize(stage, 56, usualWidest(body, from + 1000));
+            const sizes = Array.from({ length: 2000 }, (__, step) => fit(body.word(from + step), size).fontSize);
+
+            return sizes.filter(each => each === size).length / sizes.length;
+        });
+
+        expect(Math.min(...shares)).toBeGreaterThanOrEqual(0.95);
     });
 });
 

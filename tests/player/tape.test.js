@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createRuler, estimateWidth, SPACE_WIDTH } from '../../includes/player/layout/ruler.js';
-import { averageWidth, createTape, readsRightToLeft } from '../../includes/player/layout/tape.js';
+import { averageWidth, createTape, readsRightToLeft, stretchAt } from '../../includes/player/layout/tape.js';
 import { mobyDick } from '../support/mobyDick.js';
 import { bodyOf, COUNTING } from '../support/testPlayer.js';
 
@@ -78,15 +78,24 @@ test('measuring words outside the font keeps the first word on the marker', () =
     expect(cellAt(attempt().result, 0)).toMatchObject({ index: 41, textWidth: 3, start: expect.closeTo(-1.5 - SPACE_WIDTH / 2) });
 });
 
-test('the sampled word width is within 2% of the true one in every chapter of Moby-Dick', () => {
+test('at the speed set for each stretch, every chapter of Moby-Dick passes at the right number of words a minute', () => {
     const body = mobyDick();
-    const errors = body.chapters.map(chapter => {
-        const whole = estimateWidth(`${body.slice(chapter.startWord, chapter.endWord)} `) / (chapter.endWord - chapter.startWord);
+    const errors = body.chapters.map(({ startWord, endWord }) => {
+        let wordTimes = 0;
 
-        return Math.abs(averageWidth(body, chapter, estimateWidth) / whole - 1);
+        for (let stretch = stretchAt(body, startWord); stretch.startWord < endWord; stretch = stretchAt(body, stretch.endWord)) {
+            const width = estimateWidth(`${body.slice(stretch.startWord, stretch.endWord)} `);
+
+            wordTimes += width / averageWidth(body, stretch, estimateWidth);
+            if (stretch.endWord === endWord) {
+                break;
+            }
+        }
+
+        return Math.abs(wordTimes / (endWord - startWord) - 1);
     });
 
-    expect(Math.max(...errors)).toBeLessThan(0.02);
+    expect(Math.max(...errors)).toBeLessThan(0.002);
 });
 
 test.each([['هذا كتاب جميل عن Expo', true], ['זה ספר טוב', true], ['The word שלום means peace', false], ['今天下雨', false]])(

@@ -148,6 +148,6 @@ test('dragging the progress bar holds the stream, previews, and seeks on release
     expect(state().wordIndex).toBe(55);
     finger.up(at(35));
 
-    expect(onPreview.mock.calls).toEqual([[600], [1199], [null]]);
+    expect(onPreview.mock.calls.flat()).toEqual([{ index: 600, words: expect.stringMatching(/^W600 /) }, { index: 1199, words: 'w1199.' }, null]);
     expect(state()).toMatchObject({ wordIndex: 300, status: 'playing', returnTo: 55 });
 });

@@ -146,7 +146,6 @@ test.each([['missing', () => Promise.reject(new Error('gone'))], ['cut short', a
         const { library } = await openPlayer({ at: 77 });
 
         await press('Back');
-        await library.openBody('fable');
         jest.requireMock('../../includes/device/files').readAsset.mockImplementationOnce(read);
         await press('Read');
 

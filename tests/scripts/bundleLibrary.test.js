@@ -59,7 +59,7 @@ test('with no usable Gutenberg file, the guide and Moby-Dick are bundled and the
 test('Moby-Dick runs from its first chapter to its epilogue, with whole titles', () => {
     bundle();
 
-    const body = openBody(readCatalog().works[1].asset);
+    const body = openBody(readCatalog().works[1].assets.join(''));
     const titles = body.chapters.map(chapter => chapter.title);
 
     expect(titles).toHaveLength(136);
@@ -124,6 +124,6 @@ describeWithShared('gutenberg', 'a release', () => {
         expect(works.map(work => work.kind)).toEqual(kinds);
         expect(works.map(work => work.title)).not.toContain('The Blackamoor');
         expect(new Set(works.map(work => work.id).filter(id => UUID.test(id))).size).toBe(works.length);
-        expect(works.map(work => openBody(work.asset).wordCount)).toEqual(works.map(work => work.wordCount));
+        expect(works.map(work => openBody(work.assets.join('')).wordCount)).toEqual(works.map(work => work.wordCount));
     });
 });

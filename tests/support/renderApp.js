@@ -79,7 +79,7 @@ export async function turnCrown(steps) {
 }
 
 async function libraryOn({ keyValue, files }) {
-    const library = createLibrary({ keyValue, files, clock, newId: randomUUID, bundled: { works, readBody: async work => work.asset } });
+    const library = createLibrary({ keyValue, files, clock, newId: randomUUID, bundled: { works, readAsset: async text => text } });
 
     await library.load();
 

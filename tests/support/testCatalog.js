@@ -1,4 +1,5 @@
 import { prepareBody } from '../../includes/text/prepareBody.js';
+import { inPieces } from './testLibrary.js';
 
 /** Sentences of ten words, each word named after its index: "W0 w1 … w9. W10 w11 …". */
 export function countingText(from, to) {
@@ -10,8 +11,7 @@ export function countingText(from, to) {
 function work(id, title, author, kind, sections) {
     const { stored, wordCount } = prepareBody(sections, { language: 'en' });
 
-    // `asset` is the stored text itself, which the tests' `readAsset` hands straight back.
-    return { id, title, author, kind, wordCount, asset: stored };
+    return { id, title, author, kind, wordCount, ...inPieces(stored) };
 }
 
 const whole = text => [{ title: '', text }];

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { piecesOf } from '../../includes/library/bodyFiles.js';
 import { createLibrary } from '../../includes/library/library.js';
 import { prepareBody } from '../../includes/text/prepareBody.js';
 import { createFakeClock } from './fakeClock.js';
@@ -9,6 +10,13 @@ export const numberedText = (count, word = 'word') => Array.from({ length: count
 
 export function draftOf(title, text = `This is the text of ${title}.`) {
     return { title, author: null, kind: 'note', origin: 'shared', ...prepareBody([{ title: '', text }], { language: 'en' }) };
+}
+
+/** A stored body as the catalog lists it, except that each asset is its own text. */
+export function inPieces(stored) {
+    const pieces = [...piecesOf(stored)];
+
+    return { ends: pieces.map(piece => piece.end), assets: pieces.map(piece => piece.text) };
 }
 
 const workOf = (id, title, kind, words) => ({ ...draftOf(title, numberedText(words)), id, kind, author: 'A. Writer' });
@@ -24,8 +32,9 @@ export const at = wordIndex => ({ wordIndex, finished: false, anchor: `word${wor
 
 export function createTestLibrary({ storage = createMemoryStorage(), clock = createFakeClock(), works = WORKS, newId = randomUUID } = {}) {
     const { keyValue, files } = storage;
+    const bundled = { works: works.map(work => ({ ...inPieces(work.stored), ...work })), readAsset: async text => text };
 
-    return createLibrary({ keyValue, files, clock, newId, bundled: { works, readBody: async work => work.stored } });
+    return createLibrary({ keyValue, files, clock, newId, bundled });
 }
 
 export async function loadLibrary(options) {

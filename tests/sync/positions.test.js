@@ -13,7 +13,7 @@ test('check 9: a title paused at word 500 on the phone opens at word 500 on the 
     phone.library.savePosition('novel', placeIn(await phone.library.openBody('novel'), 500, false));
     await clock.run(100);
 
-    expect(locate(await watch.library.openBody('novel'), watch.state().positions.novel)).toEqual({ wordIndex: 500, finished: false });
+    expect(await locate(await watch.library.openBody('novel'), watch.state().positions.novel)).toEqual({ wordIndex: 500, finished: false });
 });
 
 test('check 10: reading done on a disconnected watch reaches the phone within a second of reconnecting', async () => {

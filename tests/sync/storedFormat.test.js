@@ -13,7 +13,7 @@ test.each(['phone', 'watch'])('a %s\'s data in format 1 opens whole', async role
     const { library, state } = (await startOnFixtures())[role];
     const { documents, positions, settings, unreadable } = state();
     const body = await library.openBody('harbour-log');
-    const { wordIndex } = locate(body, positions['harbour-log']);
+    const { wordIndex } = await locate(body, positions['harbour-log']);
 
     expect([library.deviceId, unreadable, documents.fable.hidden]).toEqual([`the-${role}`, 0, true]);
     expect(documents['harbour-log']).toMatchObject({ title: 'Harbour Log', author: 'Zoë Marsh', origin: 'epub', wordCount: body.wordCount });

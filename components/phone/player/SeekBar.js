@@ -10,8 +10,6 @@ import { useChapter, useProgress } from '../../../includes/state/usePlayer';
 import Adjustable from '../../player/Adjustable';
 
 const THUMB = 16;
-const PREVIEW_WORDS = 12;
-const PREVIEW_CHARACTERS = 120;
 
 /** The chapter, the progress bar and the time left. While a finger is on the bar, they show what is under it. */
 export default function SeekBar({ player, title }) {
@@ -23,18 +21,16 @@ export default function SeekBar({ player, title }) {
     const progress = useProgress(player);
     const current = useChapter(player);
     const isSeeking = preview !== null;
-    const fraction = isSeeking ? preview / body.wordCount : progress.fraction;
+    const fraction = isSeeking ? preview.index / body.wordCount : progress.fraction;
     const stepByPercent = step => player.seek(player.store.getState().wordIndex + step * Math.ceil(body.wordCount / 100));
 
     return (
         <View>
             <Text variant='titleMedium' numberOfLines={1} style={styles.chapter}>
-                {chapterLabel(isSeeking ? body.chapterAt(preview) : current, body, { title })}
+                {chapterLabel(isSeeking ? body.chapterAt(preview.index) : current, body, { title })}
             </Text>
             <Text variant='bodyMedium' numberOfLines={1} style={[styles.detail, { color: colors[isSeeking ? 'primary' : 'onSurfaceVariant'] }]}>
-                {isSeeking
-                    ? body.slice(preview, preview + PREVIEW_WORDS).slice(0, PREVIEW_CHARACTERS)
-                    : `${progress.percent} · ${progress.timeLeft}`}
+                {isSeeking ? preview.words || ' ' : `${progress.percent} · ${progress.timeLeft}`}
             </Text>
             <Adjustable
                 testID='seek-bar'

@@ -2,11 +2,12 @@ import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useShallow } from 'zustand/react/shallow';
 
 import { RADIUS } from '../../../includes/appearance/theme';
 import { LINE_HEIGHT } from '../../../includes/player/layout/fitWord';
-import { averageWidth, readsRightToLeft } from '../../../includes/player/layout/tape';
-import { useChapter, usePlayer } from '../../../includes/state/usePlayer';
+import { averageWidth, readsRightToLeft, stretchAt } from '../../../includes/player/layout/tape';
+import { usePlayer } from '../../../includes/state/usePlayer';
 import { useMeasured } from '../useMeasured';
 import LineTape from './LineTape';
 
@@ -44,10 +45,10 @@ function EdgeFades({ width, height }) {
 export default function LineView({ player, stage, size }) {
     const { body } = player;
     const { width } = stage;
-    const chapter = useChapter(player);
+    const stretch = usePlayer(player, useShallow(state => stretchAt(body, state.wordIndex)));
     const cut = usePlayer(player, state => state.cut);
-    const isRightToLeft = useMemo(() => readsRightToLeft(body, chapter), [body, chapter]);
-    const [wordWidth, probes] = useMeasured(useCallback(widthOf => averageWidth(body, chapter, widthOf), [body, chapter]));
+    const isRightToLeft = useMemo(() => readsRightToLeft(body, stretch), [body, stretch]);
+    const [wordWidth, probes] = useMeasured(useCallback(widthOf => averageWidth(body, stretch, widthOf), [body, stretch]));
     const height = size * LINE_HEIGHT + TICK;
 
     return (

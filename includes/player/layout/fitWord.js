@@ -1,3 +1,4 @@
+import { NEAR_WORDS } from '../../text/body.js';
 import { countParts, partOf } from './parts.js';
 import { estimateWidth } from './ruler.js';
 import { sampleRuns } from './sample.js';
@@ -25,9 +26,9 @@ export function widthAt({ width, isRound }, reach) {
 
 const roomFor = (stage, size) => widthAt(stage, size * LINE_HEIGHT / 2) / SLACK;
 
-/** The width, in em, that nearly all of a text's words stay within. One long word never decides it, nor does a web address. */
-export function usualWidest(body) {
-    const widths = sampleRuns(0, body.wordCount, 12)
+/** The width, in em, that nearly all words round `index` stay within. One long word never decides it, nor does a web address. */
+export function usualWidest(body, index) {
+    const widths = sampleRuns(Math.max(0, index - NEAR_WORDS), Math.min(body.wordCount, index + NEAR_WORDS), 12)
         .flatMap(([from, to]) => Array.from({ length: to - from }, (_, at) => body.word(from + at)))
         .map(word => estimateWidth(word.slice(0, LONGEST_WHOLE_WORD)))
         .filter(width => width <= WIDEST_REAL_WORD);

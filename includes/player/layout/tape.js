@@ -1,3 +1,4 @@
+import { NEAR_WORDS } from '../../text/body.js';
 import { openingAt } from './cues.js';
 import { countParts, partOf } from './parts.js';
 import { SPACE_WIDTH } from './ruler.js';
@@ -9,15 +10,23 @@ import { sampleRuns } from './sample.js';
 const CELLS_PER_CHUNK = 6;
 // A longer token takes several cells, because a very wide text view can fail to draw.
 const CELL_CHARACTERS = 48;
-const SAMPLE_RUNS = 40;
 const SAMPLE_CHARACTERS = 1500;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/g;
 
 const sampleOf = (body, [from, to]) => body.slice(from, to) + (body.isJoined(to) ? '' : ' ');
 
-/** The average rendered width of a chapter's words with their spaces. */
+/** The words whose average width sets the line's speed at `index`: its chapter, or an equal share of a long one. */
+export function stretchAt(body, index) {
+    const { startWord, endWord } = body.chapterAt(index);
+    const length = Math.ceil((endWord - startWord) / Math.ceil((endWord - startWord + 1) / NEAR_WORDS));
+    const start = index - (index - startWord) % length;
+
+    return { startWord: start, endWord: Math.min(endWord, start + length) };
+}
+
+/** The average rendered width of a stretch's words with their spaces. */
 export function averageWidth(body, { startWord, endWord }, widthOf) {
-    const runs = sampleRuns(startWord, endWord, SAMPLE_RUNS);
+    const runs = sampleRuns(startWord, endWord, Infinity);
     const widths = runs.map(run => {
         const text = sampleOf(body, run);
         const measured = text.slice(0, SAMPLE_CHARACTERS).trimEnd();
