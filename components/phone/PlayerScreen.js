@@ -40,8 +40,9 @@ function Player({ player, title, onLeave }) {
                     <Appbar.Content title={title} titleStyle={styles.title} />
                 </Appbar.Header>
                 <View style={styles.reading}>
-                    <Stage player={player} stage={stage} size={size} onSpeedSteps={stepSpeed} />
-                    <Sentence player={player} stage={stage} size={size} />
+                    <Stage player={player} stage={stage} size={size} onSpeedSteps={stepSpeed}>
+                        {onTouchWord => <Sentence player={player} stage={stage} size={size} onTouchWord={onTouchWord} />}
+                    </Stage>
                     <StageNotices player={player} />
                 </View>
             </View>

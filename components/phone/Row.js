@@ -32,7 +32,7 @@ export const LinkRow = props => <Row right={<RowIcon source='chevron-right' />} 
 
 /** The whole row is the switch, so the drawn one takes no touch or focus. */
 export function SwitchRow({ isOn, disabled, ...props }) {
-    const drawn = <View inert aria-hidden style={styles.drawn}><Switch value={isOn} disabled={disabled} /></View>;
+    const drawn = <View inert aria-hidden style={[styles.drawn, disabled && styles.faded]}><Switch value={isOn} /></View>;
 
     return <Row role='switch' aria-checked={isOn} disabled={disabled} right={drawn} {...props} />;
 }
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     content: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
     texts: { flex: 1 },
     title: { fontWeight: '700' },
-    drawn: { pointerEvents: 'none' }
+    drawn: { pointerEvents: 'none' },
+    faded: { opacity: 0.38 }
 });

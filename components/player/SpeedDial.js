@@ -34,9 +34,9 @@ function Ring({ size, wpm }) {
 }
 
 /** The speed dial, `size` dp across, with the sample stream inside it. */
-export default function SpeedDial({ size, setup: { wpm, sample, setWpm, stepBy } }) {
+export default function SpeedDial({ size, setup: { wpm, sample, setWpm, stepBy }, onSwipeAway }) {
     const { colors } = useTheme();
-    const tracker = useMemo(() => createDialDrag(size, setWpm), [size, setWpm]);
+    const tracker = useMemo(() => createDialDrag(size, setWpm, onSwipeAway), [size, setWpm, onSwipeAway]);
     const stage = useMemo(() => ({ width: size * 0.62, height: size, isRound: false }), [size]);
     const isRoomy = size > 240;
 

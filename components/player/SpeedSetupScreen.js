@@ -14,6 +14,7 @@ export default function SpeedSetupScreen({ navigation }) {
     const { colors } = useTheme();
     const { isWatch, isTablet, isLandscape, width, height } = useDevice();
     const setup = useSpeedSetup();
+    const cancel = setup.isFirstLaunch ? undefined : navigation.goBack;
 
     function finish() {
         setup.save();
@@ -27,7 +28,7 @@ export default function SpeedSetupScreen({ navigation }) {
     if (isWatch) {
         return (
             <View style={styles.page}>
-                <SpeedDial size={width} setup={setup} />
+                <SpeedDial size={width} setup={setup} onSwipeAway={cancel} />
                 <RimButton isPrimary label={t('setup.done')} onPress={finish} />
             </View>
         );
@@ -40,7 +41,12 @@ export default function SpeedSetupScreen({ navigation }) {
             <Text variant='bodyLarge' style={[styles.centred, { color: colors.onSurfaceVariant }]}>{t('setup.hint')}</Text>
         </View>
     );
-    const done = <PillButton style={styles.done} onPress={finish}>{t('setup.done')}</PillButton>;
+    const done = (
+        <View style={styles.done}>
+            <PillButton onPress={finish}>{t('setup.done')}</PillButton>
+            {cancel && <PillButton mode='text' onPress={cancel}>{t('actions.cancel')}</PillButton>}
+        </View>
+    );
 
     return (
         <SafeAreaView style={styles.page}>
@@ -58,5 +64,5 @@ const styles = StyleSheet.create({
     beside: { flexShrink: 1, alignItems: 'center', gap: SPACE.xl },
     words: { maxWidth: 340, gap: SPACE.sm },
     centred: { textAlign: 'center' },
-    done: { width: 240, maxWidth: '100%' }
+    done: { width: 240, maxWidth: '100%', gap: SPACE.sm }
 });

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../includes/appearance/strings';
 import { clock } from '../../includes/device/clock';
@@ -9,8 +9,11 @@ import LineView from './line/LineView';
 import TouchArea from './TouchArea';
 import WordView from './WordView';
 
-/** The reading area with its gestures, and a screen-reader action for each. `onMenu` and `onLeave` are the watch's. */
-export default function Stage({ player, stage, size, onSpeedSteps, onMenu, onLeave }) {
+/**
+ * The reading area with its gestures, and a screen-reader action for each. `onMenu` and `onLeave` are the watch's.
+ * `children(onTouchWord)` may draw words that a tap moves to.
+ */
+export default function Stage({ player, stage, size, onSpeedSteps, onMenu, onLeave, children }) {
     const mode = usePlayer(player, state => state.mode);
     const isPlaying = usePlayer(player, state => state.status === 'playing');
     const tracker = useMemo(
@@ -28,19 +31,22 @@ export default function Stage({ player, stage, size, onSpeedSteps, onMenu, onLea
         { name: 'close', label: t('player.close'), run: onLeave }
     ].filter(action => action.run);
 
+    const Mode = mode === 'drip' ? WordView : LineView;
+
     // The label never holds the word, so a screen reader does not announce each one.
     return (
-        <TouchArea
-            testID='player-stage'
-            tracker={tracker}
-            accessible
-            accessibilityRole='button'
-            accessibilityLabel={t('player.stage')}
-            accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-            onAccessibilityAction={event => actions.find(action => action.name === event.nativeEvent.actionName)?.run()}
-            style={styles.stage}
-        >
-            {mode === 'drip' ? <WordView player={player} stage={stage} size={size} /> : <LineView player={player} stage={stage} size={size} />}
+        <TouchArea testID='player-stage' tracker={tracker} style={styles.stage}>
+            <View
+                accessible
+                accessibilityRole='button'
+                accessibilityLabel={t('player.stage')}
+                accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+                onAccessibilityAction={event => actions.find(action => action.name === event.nativeEvent.actionName)?.run()}
+                style={styles.stage}
+            >
+                <Mode player={player} stage={stage} size={size} />
+            </View>
+            {children?.(tracker.touchWord)}
         </TouchArea>
     );
 }

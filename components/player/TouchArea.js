@@ -2,9 +2,6 @@ import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 
-/** For a see-through button over a touch area. On Android a touch falls through a view with no background, and a radius gives it one. */
-export const CATCHES_TOUCHES = { borderRadius: 1 };
-
 // A browser would follow the touch with a click, on whatever the gesture has just put under the finger.
 const preventClick = event => event.cancelable && event.preventDefault();
 

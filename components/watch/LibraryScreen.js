@@ -54,8 +54,10 @@ export default function LibraryScreen({ navigation }) {
         ...(isEmpty ? [{ id: 'empty', row: <NoteRow text={t('library.allHidden')} /> }] : [])
     ];
 
+    // The list starts again at its top when another title moves there, as the one just read does.
     return (
         <RimList
+            key={documents[0]?.id}
             data={[...extras, ...documents]}
             keyExtractor={item => item.id}
             renderItem={({ item }) => item.row ?? <DocumentRow document={item} navigation={navigation} />}

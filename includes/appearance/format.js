@@ -7,7 +7,7 @@ export const formatPercent = fraction => t('units.percent', { value: Math.floor(
 
 /** Exact to the second under ten minutes, and to the minute above. */
 export function formatDuration(ms) {
-    const totalSeconds = Math.round(ms / 1000);
+    const totalSeconds = Math.max(1, Math.round(ms / 1000));
     const totalMinutes = Math.round(totalSeconds / 60);
 
     if (totalSeconds < 60) {

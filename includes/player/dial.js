@@ -20,12 +20,18 @@ export function pointAtAngle(angle, radius) {
 }
 
 const RING_FROM = 0.62;
+const MIDDLE = 0.45;
 const DEAD_CENTRE = 0.2;
 const END_SLACK = 8;
+const SWIPE_SHARE = 0.25;
 
-/** Follows a finger round a dial of the given width. It counts the whole turn, so it never jumps across the gap. */
-export function createDialDrag(size, onSpeed) {
+/**
+ * Follows a finger round a dial of the given width. It counts the whole turn, so it never jumps across the gap.
+ * A finger that goes rightward through the middle instead calls `onSwipeAway`, if that is given.
+ */
+export function createDialDrag(size, onSpeed, onSwipeAway) {
     let turned = null;
+    let start = null;
 
     function polar({ x, y }) {
         const dx = x - size / 2;
@@ -36,8 +42,12 @@ export function createDialDrag(size, onSpeed) {
 
     function move(point) {
         const { angle, reach } = polar(point);
+        const isSwipe = start && point.x - start.x > Math.max(size * SWIPE_SHARE, 2 * Math.abs(point.y - start.y)) && reach < MIDDLE;
 
-        if (turned !== null && reach > DEAD_CENTRE) {
+        if (isSwipe && onSwipeAway) {
+            end();
+            onSwipeAway();
+        } else if (turned !== null && reach > DEAD_CENTRE) {
             turned += ((angle - turned) % 360 + 540) % 360 - 180;
             onSpeed(speedAtAngle(clamp(turned, -DIAL_END, DIAL_END)));
         }
@@ -45,12 +55,14 @@ export function createDialDrag(size, onSpeed) {
 
     function end() {
         turned = null;
+        start = null;
     }
 
     return {
         down(point) {
             const { angle, reach } = polar(point);
 
+            start = point;
             turned = reach >= RING_FROM && Math.abs(angle) <= DIAL_END + END_SLACK ? angle : null;
             move(point);
         },

@@ -120,13 +120,17 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
         });
     }
 
-    function jumpFar(index, jump) {
+    /** Called for a long jump: the state that offers the way back from it. */
+    function wayBackFrom(index) {
         const { returnTo, wordIndex } = state();
         const origin = returnTo !== null && wordsSinceLongJump < SETTLED_WORDS ? returnTo : wordIndex;
 
         wordsSinceLongJump = 0;
-        jumpTo(index, jump, { returnTo: origin === index ? null : origin });
+
+        return { returnTo: origin === index ? null : origin };
     }
+
+    const wayBackIfFar = index => Math.abs(index - state().wordIndex) >= LONG_SEEK_WORDS && wayBackFrom(index);
 
     function play() {
         if (state().status === 'idle' || state().status === 'paused') {
@@ -161,7 +165,7 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
         if (status === 'playing') {
             saved = { ...saved, isReplaced: true };
         } else if (isLoaded) {
-            set({ ...at(wordIndex), status: finished ? 'ended' : statusAfterJump(), cut: cut + 1, jump: null });
+            set({ ...at(wordIndex), ...wayBackIfFar(wordIndex), status: finished ? 'ended' : statusAfterJump(), cut: cut + 1, jump: null });
             saved = place();
         } else {
             loading.before(wordIndex, () => follow({ wordIndex, finished }, true));
@@ -211,7 +215,7 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
             const index = clamp(Math.round(wordIndex), 0, lastWord);
 
             if (state().status !== 'ended' || index < lastWord) {
-                (Math.abs(index - state().wordIndex) >= LONG_SEEK_WORDS ? jumpFar : jumpTo)(index, null);
+                jumpTo(index, null, wayBackIfFar(index));
             }
         },
 
@@ -220,7 +224,7 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
             const index = chapterTarget(body, state().wordIndex, step);
 
             if (index !== null) {
-                jumpFar(index, 'chapter');
+                jumpTo(index, 'chapter', wayBackFrom(index));
             }
         },
 

@@ -12,6 +12,7 @@ const LEAVING_EDGE = 0.1;
 export function createTouchSteering({ player, clock, width, onSpeedSteps, onLongPress, onLeave }) {
     let touch = null;
     let timer = null;
+    let touchedWord = null;
 
     function become(gesture) {
         clock.clearTimeout(timer);
@@ -42,13 +43,18 @@ export function createTouchSteering({ player, clock, width, onSpeedSteps, onLong
         }
     }
 
-    function cancel() {
+    function letGo() {
         clock.clearTimeout(timer);
         if (touch?.gesture === 'swipe') {
             player.stopSkipping();
         }
         touch = null;
         player.release('touch');
+    }
+
+    function cancel() {
+        touchedWord = null;
+        letGo();
     }
 
     function move({ x, y }) {
@@ -79,17 +85,24 @@ export function createTouchSteering({ player, clock, width, onSpeedSteps, onLong
 
     return {
         down({ x, y }) {
-            cancel();
+            letGo();
             touch = { x, y, gesture: 'tap', steps: 0, isAtEdge: x < width * LEAVING_EDGE };
             player.hold('touch');
             timer = clock.setTimeout(onLongPress ? longPress : () => become('spent'), LONG_PRESS_MS);
+        },
+
+        /** The finger came down on a word of the paused sentence, so a tap moves there instead of playing. */
+        touchWord(index) {
+            touchedWord = index;
         },
 
         move,
 
         up(point) {
             move(point);
-            if (touch?.gesture === 'tap') {
+            if (touch?.gesture === 'tap' && touchedWord !== null) {
+                player.seek(touchedWord);
+            } else if (touch?.gesture === 'tap') {
                 player.toggle();
             }
             cancel();

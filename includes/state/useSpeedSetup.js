@@ -17,7 +17,7 @@ export function useSpeedSetup() {
     // Until the dial is touched it follows the stored speed, which the other device may yet send.
     const stored = useSetting('wpm');
     const punctuationPause = useSetting('punctuationPause');
-    const isFirstLaunch = !useSetting('onboarded');
+    const [isFirstLaunch] = useState(() => !library.store.getState().settings.onboarded);
     const [chosen, setChosen] = useState(null);
     const [sample] = useState(createSample);
     const wpm = chosen ?? stored;

@@ -177,3 +177,29 @@ test('a swipe from the left edge leaves the Player without rewinding', async ({ 
 
     await isAt(25);
 });
+
+test('at the end, a late tap restarts nothing, a swipe right goes back, and Restart plays again', async ({ context }) => {
+    const { finger, button, isAt, passes } = await onWatch(context, { text: countingText(0, 20), at: 18, wpm: 1000 });
+
+    await finger.tap(CENTRE);
+    await expect(button('Restart')).toBeVisible();
+    await finger.tap(CENTRE);
+    await finger.swipe(LEFT, RIGHT);
+    await isAt(10);
+    await finger.tap(CENTRE);
+    await passes(18);
+    await button('Restart').click();
+    await isAt(0);
+});
+
+test('from Settings, a swipe right across the dial leaves it without changing the speed', async ({ context }) => {
+    const { page, finger, button } = await onWatch(context, { wpm: 270 });
+
+    await button('Close').click();
+    await button('Settings').click();
+    await button(/270 wpm/).click();
+    await expect(page.getByRole('slider')).toBeVisible();
+    await finger.swipe([8, 96], [170, 96]);
+
+    await expect(button(/270 wpm/)).toBeVisible();
+});

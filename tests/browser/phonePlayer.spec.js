@@ -157,3 +157,37 @@ test('hammering the controls leaves one steady stream and no error', async ({ co
     expect(run).toEqual(run.map((_, at) => run[0] + at));
     expect(errors).toEqual([]);
 });
+
+test('check 4: a swipe that starts on the paused sentence rewinds, and a click on a word still moves there', async ({ context }) => {
+    const { page, finger, isAt } = await onPhone(context, { at: 25 });
+    const [x, y] = await centreOf(page.getByRole('link', { name: 'w22' }));
+
+    await finger.swipe([x, y], [x + 120, y]);
+    await isAt(20);
+    await page.getByRole('link', { name: 'w27' }).click();
+    await isAt(27);
+});
+
+test('the second half of a double tap does not press what the first brought under the finger', async ({ context }) => {
+    await context.clock.install();
+
+    const { page, finger, button } = await onPhone(context);
+
+    await button('Back').click();
+    await button('Settings').click();
+    await button(/^About/).click();
+
+    const back = await centreOf(button('Back'));
+    const about = page.getByRole('heading', { name: 'About', exact: true });
+
+    await expect(about).toBeVisible();
+    await context.clock.pauseAt(Date.now() + 60000);
+    await finger.tap(back);
+    await expect(button(/^About/)).toBeVisible();
+    await finger.tap(back);
+    await context.clock.runFor(1000);
+    await expect(button(/^About/)).toBeVisible();
+
+    await finger.tap(back);
+    await expect(button('Import')).toBeVisible();
+});

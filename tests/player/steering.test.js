@@ -189,7 +189,7 @@ test('a position from the other device moves a player that is not playing, and i
     const { player, state, saves } = testPlayer();
 
     player.follow({ wordIndex: 500, finished: false });
-    expect(state()).toMatchObject({ wordIndex: 500, status: 'idle' });
+    expect(state()).toMatchObject({ wordIndex: 500, status: 'idle', returnTo: 0 });
     player.follow({ wordIndex: 1199, finished: true });
     expect(state().status).toBe('ended');
     expect(saves).toEqual([]);

@@ -42,7 +42,8 @@ function SkipButton({ player, direction }) {
 
 export default function Transport({ player }) {
     const { colors } = useTheme();
-    const action = usePlayer(player, ({ status }) => ({ playing: 'pause', ended: 'restart' })[status] ?? 'play');
+    const status = usePlayer(player, state => state.status);
+    const action = status === 'playing' ? 'pause' : 'play';
 
     return (
         <View style={styles.row}>
@@ -52,10 +53,11 @@ export default function Transport({ player }) {
                 icon={action}
                 size={36}
                 diameter={66}
-                label={t(`player.${action === 'restart' ? 'play' : action}`)}
-                containerColor={colors.primary}
+                label={t(`player.${action}`)}
+                disabled={status === 'ended'}
+                containerColor={status === 'ended' ? colors.surfaceVariant : colors.primary}
                 iconColor={colors.onPrimary}
-                onPress={player[action]}
+                onPress={player.toggle}
             />
             <SkipButton player={player} direction='forward' />
             <ChapterButton player={player} step={1} />
