@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import Appearance from './components/common/Appearance';
 import DevicePair from './components/common/DevicePair';
+import { noteScreenChange } from './components/common/doubleTapGuard';
 import Message from './components/common/Message';
 import Recovery from './components/common/Recovery';
 import PhoneNavigator from './components/phone/PhoneNavigator';
@@ -32,7 +33,12 @@ function Screens({ theme }) {
     return status === 'ready' && (
         <Recovery>
             {hasRecovered => (
-                <NavigationContainer theme={navigationTheme(theme)} documentTitle={documentTitle} initialState={firstRoutes(hasRecovered)}>
+                <NavigationContainer
+                    theme={navigationTheme(theme)}
+                    documentTitle={documentTitle}
+                    initialState={firstRoutes(hasRecovered)}
+                    onStateChange={noteScreenChange}
+                >
                     <Navigator />
                 </NavigationContainer>
             )}

@@ -8,12 +8,11 @@ import { PaperProvider } from 'react-native-paper';
 import { THEMES } from '../../includes/appearance/theme';
 import { useDevice } from '../../includes/appearance/useDevice';
 import { useSetting } from '../../includes/state/useServices';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { doubleTapGuard } from './doubleTapGuard';
 
 /** Picks the theme, and gives a watch in the browser the outline that real glass would. */
 export default function Appearance({ children }) {
     const { isWatch, isRound, width, height } = useDevice();
-    const guard = useDoubleTapGuard();
     const choice = useSetting('theme');
     const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const theme = isWatch ? THEMES.watch : THEMES[choice === 'system' ? systemScheme : choice];
@@ -27,7 +26,7 @@ export default function Appearance({ children }) {
     return (
         <GestureHandlerRootView style={[styles.window, { backgroundColor: glass ? outlineVariant : background }]}>
             <StatusBar style={theme.dark ? 'light' : 'dark'} hidden={isWatch} />
-            <View style={[styles.screen, { backgroundColor: background }, glass]} {...guard}>
+            <View style={[styles.screen, { backgroundColor: background }, glass]} {...doubleTapGuard}>
                 <PaperProvider theme={theme}>{children(theme)}</PaperProvider>
             </View>
         </GestureHandlerRootView>

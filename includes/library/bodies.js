@@ -1,15 +1,22 @@
-import { DamagedBodyError, openBodyInPieces } from '../text/body.js';
+import { DamagedBodyError, openBody, openBodyInPieces } from '../text/body.js';
 import { pieceName } from './bodyFiles.js';
 
 /** Reads the texts of bundled works and imports, and remembers which have proved damaged, so that sync can mend them. */
 export function createBodies({ files, works, readAsset, importOf }) {
-    const damaged = new Set();
+    // For each damaged text, the part that failed. Reading that part well clears it.
+    const damaged = new Map();
 
-    async function noting(id, attempt) {
+    async function noting(id, part, attempt) {
         try {
-            return await attempt();
+            const result = await attempt();
+
+            if (damaged.get(id) === part) {
+                damaged.delete(id);
+            }
+
+            return result;
         } catch (cause) {
-            damaged.add(id);
+            damaged.set(id, part);
             throw cause instanceof DamagedBodyError ? cause : new DamagedBodyError(`The text could not be read: ${cause.message}`);
         }
     }
@@ -28,18 +35,22 @@ export function createBodies({ files, works, readAsset, importOf }) {
             return text;
         }
 
-        return { ends, read: number => noting(id, () => read(number)) };
+        return { ends, read: number => noting(id, number, () => read(number)) };
     }
 
     async function readWhole(id) {
         const { ends, read } = piecesOf(id);
+        const stored = (await Promise.all(ends.map((_, number) => read(number)))).join('');
 
-        return (await Promise.all(ends.map((_, number) => read(number)))).join('');
+        // A garbled header must not be passed on to the other device.
+        openBody(stored);
+
+        return stored;
     }
 
     return {
         damaged,
-        open: id => noting(id, () => openBodyInPieces(piecesOf(id))),
-        readWhole: id => noting(id, () => readWhole(id))
+        open: id => noting(id, 'header', () => openBodyInPieces(piecesOf(id))),
+        readWhole: id => noting(id, 'whole', () => readWhole(id))
     };
 }

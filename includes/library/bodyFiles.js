@@ -1,4 +1,4 @@
-// A body is stored in pieces, a file each, so that no device ever reads, writes or sends a whole book at once.
+// A body is stored in pieces, a file each, so that reading it or receiving it never handles the whole book at once.
 
 // Short enough to check and write between two words on a watch.
 const PIECE_LENGTH = 32000;

@@ -4,41 +4,58 @@ const READ_AHEAD_WORDS = 500;
 
 /**
  * Only the text round the reader is in memory. This reads ahead of the stream, and makes a move to anywhere
- * else wait for its words, with the stream held.
+ * else wait for its words, with the stream held. No move is dropped, so the reader is always where the words are.
  */
 export function createLoading({ body, hold, release, onDamage }) {
-    const waiting = new Set();
+    const queued = [];
+    let isWaiting = false;
     let isReadingAhead = false;
 
-    /** Acts at once if the words round `index` are there, as they nearly always are. */
-    function before(index, action) {
-        if (waiting.size === 0 && body.covers(index)) {
-            action();
+    async function waitFor(index, land) {
+        isWaiting = true;
+        hold('loading');
+
+        const isLoaded = await body.cover(index).then(() => true, () => false);
+        const next = queued.splice(0);
+
+        isWaiting = false;
+        if (isLoaded) {
+            land(index);
+            next.forEach(each => move(...each));
+        } else {
+            onDamage();
+        }
+        if (!isWaiting) {
+            release('loading');
+        }
+    }
+
+    /**
+     * Calls `land(index)` once the words round `targetOf()` are there, which is nearly always at once. Moves take
+     * turns, and each finds its target only when its turn comes. A null target is no move.
+     */
+    function move(targetOf, land) {
+        if (isWaiting) {
+            queued.push([targetOf, land]);
 
             return;
         }
 
-        const reason = {};
+        const index = targetOf();
 
-        waiting.add(reason);
-        hold(reason);
-        body.cover(index).then(() => action, () => onDamage).then(next => {
-            if (waiting.delete(reason)) {
-                next();
-            }
-            release(reason);
-        });
+        if (index !== null) {
+            (body.covers(index) ? land : waitFor)(index, land);
+        }
     }
 
     return {
-        before,
-        cancel: () => waiting.clear(),
+        move,
 
         /** Holds the stream if reading ahead has failed or fallen behind. */
-        keepUpWith: index => before(index + LONGEST_STEP, () => {}),
+        keepUpWith: index => move(() => index + LONGEST_STEP, () => {}),
 
         readAhead(index) {
-            if (!isReadingAhead && waiting.size === 0 && !body.covers(index + READ_AHEAD_WORDS)) {
+            if (!isReadingAhead && !isWaiting && !body.covers(index + READ_AHEAD_WORDS)) {
                 isReadingAhead = true;
                 body.cover(index).catch(() => {}).then(() => {
                     isReadingAhead = false;

@@ -15,6 +15,7 @@ const SETTLED_WORDS = 20;
 const FORGET_RETURN_WORDS = 500;
 
 const DEFAULTS = { wpm: DEFAULT_WPM, mode: 'drip', punctuationPause: true, easeIn: false, voice: null };
+const forgetWayBack = () => ({ returnTo: null });
 const at = wordIndex => ({ wordIndex, progressIndex: wordIndex, part: 0 });
 
 /**
@@ -40,7 +41,6 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
     }));
     const { getState: state, setState: set } = store;
     const place = () => ({ wordIndex: state().wordIndex, finished: state().status === 'ended' });
-    const statusAfterJump = () => (state().status === 'ended' ? 'paused' : state().status);
     const holds = new Set();
     const repeater = createRepeater(clock);
     const loading = createLoading({
@@ -111,11 +111,14 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
         save();
     }
 
-    function jumpTo(index, jump, patch) {
-        loading.before(index, () => {
+    /** `targetOf` gets the current word and gives the one to go to, or null. `changesOf` gives more state to set on landing. */
+    function jumpTo(targetOf, jump, changesOf) {
+        loading.move(() => targetOf(state().wordIndex), index => {
+            const { cut, status } = state();
+
             stream.stop();
             landingMs = LANDING_MS;
-            set({ ...at(index), jump, cut: state().cut + 1, status: statusAfterJump(), ...patch });
+            set({ ...at(index), jump, cut: cut + 1, status: status === 'ended' ? 'paused' : status, ...changesOf?.(index) });
             carryOn();
         });
     }
@@ -143,8 +146,8 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
     const pause = () => state().status === 'playing' && halt({ status: 'paused' });
 
     const skips = {
-        rewind: () => jumpTo(rewindTarget(body, state().wordIndex), 'rewind'),
-        forward: () => state().status !== 'ended' && jumpTo(forwardTarget(body, state().wordIndex), 'forward')
+        rewind: () => jumpTo(index => rewindTarget(body, index), 'rewind'),
+        forward: () => jumpTo(index => (state().status === 'ended' ? null : forwardTarget(body, index)), 'forward')
     };
 
     function hold(reason) {
@@ -159,22 +162,22 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
     }
 
     /** Takes up a position from the other device, unless the reader is in the middle of reading here. */
-    function follow({ wordIndex, finished }, isLoaded = false) {
-        const { status, cut } = state();
-
-        if (status === 'playing') {
+    function follow({ wordIndex, finished }) {
+        if (state().status === 'playing') {
             saved = { ...saved, isReplaced: true };
-        } else if (isLoaded) {
-            set({ ...at(wordIndex), ...wayBackIfFar(wordIndex), status: finished ? 'ended' : statusAfterJump(), cut: cut + 1, jump: null });
-            saved = place();
-        } else {
-            loading.before(wordIndex, () => follow({ wordIndex, finished }, true));
+
+            return;
         }
+
+        jumpTo(() => wordIndex, null, () => {
+            saved = { wordIndex, finished };
+
+            return { ...wayBackIfFar(wordIndex), ...(finished && { status: 'ended' }) };
+        });
     }
 
     /** For a call, a dark screen or leaving: no finger is coming off the glass to end a held control. */
     function interrupt() {
-        loading.cancel();
         repeater.stop();
         holds.delete('skip');
         pause();
@@ -196,8 +199,12 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
         showsInParts: stream.showsInParts,
 
         restart() {
+            hold('restart');
             stream.easeInAgain();
-            jumpTo(0, null, { status: 'playing', returnTo: null, speechNote: null });
+            // Playing from now, so that an interruption while the first words load still pauses it.
+            set({ status: 'playing', speechNote: null });
+            jumpTo(() => 0, null, forgetWayBack);
+            release('restart');
         },
 
         /** Holding a control: `direction` is 'rewind' or 'forward'. */
@@ -214,21 +221,12 @@ export function createPlayer({ body, clock, speech, turns = createTurns(clock), 
         seek(wordIndex) {
             const index = clamp(Math.round(wordIndex), 0, lastWord);
 
-            if (state().status !== 'ended' || index < lastWord) {
-                jumpTo(index, null, wayBackIfFar(index));
-            }
+            jumpTo(() => (state().status === 'ended' && index === lastWord ? null : index), null, wayBackIfFar);
         },
 
         /** `step` is -1 or 1. */
-        skipChapter(step) {
-            const index = chapterTarget(body, state().wordIndex, step);
-
-            if (index !== null) {
-                jumpTo(index, 'chapter', wayBackFrom(index));
-            }
-        },
-
-        goBack: () => state().returnTo !== null && jumpTo(state().returnTo, 'return', { returnTo: null }),
+        skipChapter: step => jumpTo(index => chapterTarget(body, index, step), 'chapter', wayBackFrom),
+        goBack: () => jumpTo(() => state().returnTo, 'return', forgetWayBack),
         follow,
 
         /** Takes any of `wpm`, `mode`, `punctuationPause`, `easeIn` and `voice` (null for silent reading). */

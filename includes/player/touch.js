@@ -4,6 +4,8 @@ const SWIPE_DISTANCE = 24;
 const DRAG_DISTANCE = 16;
 const DP_PER_SPEED_STEP = 20;
 const LEAVING_EDGE = 0.1;
+// A word hears of a touch just before or just after the reading area does.
+const SAME_TOUCH_MS = 150;
 
 /**
  * Turns one finger on the reading area into one gesture. The stream stands still from touch-down, so
@@ -43,18 +45,13 @@ export function createTouchSteering({ player, clock, width, onSpeedSteps, onLong
         }
     }
 
-    function letGo() {
+    function cancel() {
         clock.clearTimeout(timer);
         if (touch?.gesture === 'swipe') {
             player.stopSkipping();
         }
         touch = null;
         player.release('touch');
-    }
-
-    function cancel() {
-        touchedWord = null;
-        letGo();
     }
 
     function move({ x, y }) {
@@ -85,23 +82,24 @@ export function createTouchSteering({ player, clock, width, onSpeedSteps, onLong
 
     return {
         down({ x, y }) {
-            letGo();
-            touch = { x, y, gesture: 'tap', steps: 0, isAtEdge: x < width * LEAVING_EDGE };
+            cancel();
+            touch = { x, y, at: clock.now(), gesture: 'tap', steps: 0, isAtEdge: x < width * LEAVING_EDGE };
             player.hold('touch');
             timer = clock.setTimeout(onLongPress ? longPress : () => become('spent'), LONG_PRESS_MS);
         },
 
         /** The finger came down on a word of the paused sentence, so a tap moves there instead of playing. */
         touchWord(index) {
-            touchedWord = index;
+            touchedWord = { index, at: clock.now() };
         },
 
         move,
 
         up(point) {
             move(point);
-            if (touch?.gesture === 'tap' && touchedWord !== null) {
-                player.seek(touchedWord);
+            if (touch?.gesture === 'tap' && Math.abs(touchedWord?.at - touch.at) < SAME_TOUCH_MS) {
+                player.seek(touchedWord.index);
+                touchedWord = null;
             } else if (touch?.gesture === 'tap') {
                 player.toggle();
             }

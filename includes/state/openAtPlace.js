@@ -1,6 +1,6 @@
 import { locate } from '../library/positions';
 
-/** A document's body, with the reader's place in it loaded. Rejects if the text is missing or damaged. */
+/** A document's body, with the reader's place in it loaded. `place` is null if the text is damaged just there. */
 export async function openAtPlace(library, id) {
     const body = await library.openBody(id);
     let position;
@@ -9,7 +9,7 @@ export async function openAtPlace(library, id) {
     // The other device may move the position while the words are being read.
     do {
         position = library.store.getState().positions[id];
-        place = await locate(body, position);
+        place = await locate(body, position).catch(() => null);
     } while (position !== library.store.getState().positions[id]);
 
     return { body, place };

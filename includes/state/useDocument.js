@@ -7,19 +7,19 @@ import { openAtPlace } from './openAtPlace';
 import { useServices, useVoices } from './useServices';
 import { useShownLibrary } from './useShown';
 
-/** A document's body and the reader's place in it. `body` and `times` are null while it loads, and when it is damaged. */
+/** A document's body and the reader's place in it. `body` and `times` are null while it loads, and when it will not open. */
 export function useDocument(document) {
     const { id } = document;
     const { library } = useServices();
     const position = useShownLibrary(state => state.positions[id]);
     const settings = useShownLibrary(state => state.settings);
     const speaking = useVoices(voices => voices.status === 'ready') && settings.ttsEnabled;
-    const [{ body = null, place, isDamaged = false }, setOpened] = useState({});
+    const [{ body = null, place }, setOpened] = useState({});
 
     useEffect(() => {
         let isWanted = true;
 
-        openAtPlace(library, id).catch(() => ({ isDamaged: true })).then(opened => isWanted && setOpened(opened));
+        openAtPlace(library, id).catch(() => ({ place: null })).then(opened => isWanted && setOpened(opened));
 
         return () => {
             isWanted = false;
@@ -31,7 +31,7 @@ export function useDocument(document) {
 
     return {
         body,
-        isDamaged,
+        isDamaged: place === null,
         progress: progressOf(document, position),
         currentChapter: isUnderWay ? body.chapterAt(place.wordIndex).index : null,
         times: body && {

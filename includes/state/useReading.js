@@ -20,12 +20,14 @@ export function useReading(id, at) {
 
             if (at !== undefined) {
                 await body.cover(at);
+            } else if (!place) {
+                throw new Error('The text is damaged at the saved place.');
             }
             if (!isWanted) {
                 return;
             }
 
-            connection = connectPlayer(services, id, body, place);
+            connection = connectPlayer(services, id, body, place ?? { wordIndex: at });
             connection.player.store.subscribe(({ isDamaged }) => isDamaged && setReading({ status: 'damaged' }));
             if (at !== undefined) {
                 connection.player.seek(at);

@@ -144,6 +144,19 @@ test('settings are brought into range, and values that make no sense are ignored
     expect([state().settings, state().positions]).toEqual([{ ...DEFAULT_SETTINGS, wpm: 1000, fontScale: 1.2 }, {}]);
 });
 
+test('a text with a garbled header is not offered to the other device, and is no longer wanted once it reads again', async () => {
+    const { id } = await library.addDocument(draftOf('Note'));
+    const [[name, text]] = storage.disk.files;
+
+    storage.disk.files.set(name, '0'.repeat(text.length));
+    await expect(library.replica.readText(id)).rejects.toThrow(DamagedBodyError);
+    await expect(library.openBody(id)).rejects.toThrow(DamagedBodyError);
+    expect(library.replica.needsText(id)).toBe(true);
+    storage.disk.files.set(name, text);
+    await library.openBody(id);
+    expect(library.replica.needsText(id)).toBe(false);
+});
+
 test('a missing, cut or unknown text is reported as damaged', async () => {
     const { id } = await library.addDocument(draftOf('Note'));
     const [[name, text]] = storage.disk.files;

@@ -106,6 +106,20 @@ test('a swipe from the left edge leaves without rewinding', () => {
     expect(index()).toBe(55);
 });
 
+test('a tap on a word of the paused sentence moves there, and a later tap elsewhere plays', () => {
+    const { player, finger, clock, state } = playing();
+    const tap = () => [finger.down(at(96)), finger.up(at(96))];
+
+    player.pause();
+    finger.touchWord(52);
+    tap();
+    expect(state()).toMatchObject({ wordIndex: 52, status: 'paused' });
+    finger.touchWord(57);
+    clock.advance(1000);
+    tap();
+    expect(state()).toMatchObject({ wordIndex: 52, status: 'playing' });
+});
+
 test('a cancelled touch does nothing, and the stream runs on', () => {
     const { finger, clock, state } = playing();
 

@@ -4,6 +4,7 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import { t } from '../../../includes/appearance/strings';
 import { SPACE } from '../../../includes/appearance/theme';
 import { useServices } from '../../../includes/state/useServices';
+import { noteScreenChange } from '../../common/doubleTapGuard';
 import RimButton from '../../player/RimButton';
 
 const GESTURES = { tap: 'gesture-tap', swipe: 'arrow-left-right', crown: 'arrow-up-down', hold: 'gesture-tap-hold' };
@@ -12,6 +13,11 @@ const GESTURES = { tap: 'gesture-tap', swipe: 'arrow-left-right', crown: 'arrow-
 export default function GestureGuide() {
     const { colors } = useTheme();
     const { library } = useServices();
+
+    function finish() {
+        noteScreenChange();
+        library.updateSettings({ gesturesExplained: true });
+    }
 
     return (
         <View style={styles.page}>
@@ -23,7 +29,7 @@ export default function GestureGuide() {
                     </View>
                 ))}
             </View>
-            <RimButton isPrimary label={t('gestures.done')} onPress={() => library.updateSettings({ gesturesExplained: true })} />
+            <RimButton isPrimary label={t('gestures.done')} onPress={finish} />
         </View>
     );
 }
