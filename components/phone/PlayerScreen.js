@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Appbar } from 'react-native-paper';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { t } from '../../includes/appearance/strings';
-import { CONTENT_WIDTH, SPACE, TOUCH_TARGET } from '../../includes/appearance/theme';
+import { CONTENT_WIDTH, SPACE } from '../../includes/appearance/theme';
 import { useDevice } from '../../includes/appearance/useDevice';
 import { useAwakeWhilePlaying } from '../../includes/state/useAwakeWhilePlaying';
 import { useSpeedSteps } from '../../includes/state/usePlayer';
@@ -12,13 +10,17 @@ import Reading from '../player/Reading';
 import Stage from '../player/Stage';
 import { useSteeringKeys } from '../player/useSteeringKeys';
 import { useTextSize } from '../player/useTextSize';
-import Controls from './player/Controls';
+import Header from './Header';
+import Options from './player/Options';
+import SeekBar from './player/SeekBar';
 import Sentence from './player/Sentence';
 import StageNotices from './player/StageNotices';
+import Transport from './player/Transport';
+import Section from './Section';
 
 const SIDE_PANEL_WIDTH = 350;
 
-function Player({ player, title, onLeave }) {
+function Player({ player, title }) {
     const { width, height, isLandscape, isTablet } = useDevice();
     const { left, right } = useSafeAreaInsets();
     const stepSpeed = useSpeedSteps();
@@ -35,10 +37,7 @@ function Player({ player, title, onLeave }) {
     return (
         <SafeAreaView style={[styles.page, hasSidePanel && styles.sideBySide]}>
             <View style={[styles.reading, { width: stageWidth }]}>
-                <Appbar.Header mode='center-aligned' statusBarHeight={0} style={styles.header}>
-                    <Appbar.BackAction accessibilityLabel={t('player.back')} onPress={onLeave} style={styles.back} />
-                    <Appbar.Content title={title} titleStyle={styles.title} />
-                </Appbar.Header>
+                <Header title={title} />
                 <View style={styles.reading}>
                     <Stage player={player} stage={stage} size={size} onSpeedSteps={stepSpeed}>
                         {onTouchWord => <Sentence player={player} stage={stage} size={size} onTouchWord={onTouchWord} />}
@@ -47,23 +46,24 @@ function Player({ player, title, onLeave }) {
                 </View>
             </View>
             <ScrollView style={hasSidePanel ? styles.sidePanel : styles.footPanel} contentContainerStyle={styles.panelContent}>
-                <Controls player={player} title={title} onSpeedSteps={stepSpeed} />
+                <Section>
+                    <SeekBar player={player} title={title} />
+                    <Transport player={player} />
+                    <Options player={player} onSpeedSteps={stepSpeed} />
+                </Section>
             </ScrollView>
         </SafeAreaView>
     );
 }
 
 export default function PlayerScreen(props) {
-    return <Reading {...props}>{reading => <Player {...reading} onLeave={props.navigation.goBack} />}</Reading>;
+    return <Reading {...props}>{reading => <Player {...reading} />}</Reading>;
 }
 
 const styles = StyleSheet.create({
     page: { flex: 1, alignItems: 'center' },
     sideBySide: { flexDirection: 'row', alignItems: 'stretch' },
     reading: { flex: 1 },
-    header: { backgroundColor: 'transparent' },
-    back: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
-    title: { fontSize: 18 },
     footPanel: { flexGrow: 0, width: '100%', maxWidth: 560, maxHeight: '62%' },
     sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
     panelContent: { flexGrow: 1, justifyContent: 'center', padding: SPACE.md }

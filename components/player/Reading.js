@@ -7,7 +7,7 @@ export default function Reading({ route, navigation, children }) {
     const { status, player, title } = useReading(route.params.id, route.params.at);
 
     if (status === 'damaged' || status === 'gone') {
-        return <Message text={t(`player.${status}`)} action={t('player.back')} onPress={navigation.goBack} />;
+        return <Message text={t(`player.${status}`)} action={t('actions.back')} onPress={navigation.goBack} />;
     }
 
     return status === 'ready' && children({ player, title });

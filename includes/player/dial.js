@@ -1,7 +1,7 @@
 import { clamp, MAX_WPM, MIN_WPM, WPM_STEP } from './speed.js';
 
 /** Angles are in degrees, clockwise from the top. The gap is at the bottom. */
-export const DIAL_END = 135;
+const DIAL_END = 135;
 
 // Everyday speeds get more of the ring, and round numbers more again, so that a finger lands on them.
 const shareOf = wpm => (wpm <= 500 ? 2 : 1) * (wpm % 50 === 0 ? 4 : 1);

@@ -1,4 +1,4 @@
-export const REPEAT_MS = 400;
+const REPEAT_MS = 400;
 
 /** Repeats an action while a control is held. */
 export function createRepeater(clock, interval = REPEAT_MS) {

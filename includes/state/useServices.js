@@ -7,5 +7,4 @@ export const useServices = () => useContext(ServicesContext);
 
 export const useLibrary = selector => useStore(useServices().library.store, selector);
 export const useSetting = name => useLibrary(state => state.settings[name]);
-export const useSync = selector => useStore(useServices().sync.store, selector);
 export const useVoices = selector => useStore(useServices().voices.store, selector);

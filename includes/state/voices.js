@@ -7,7 +7,7 @@ import { findLocalVoices } from '../device/speech';
 import { chooseVoice } from '../player/chooseVoice';
 
 /** Any other engine is labelled "Untested engine". */
-export const TESTED_ENGINE = 'com.google.android.tts';
+const TESTED_ENGINE = 'com.google.android.tts';
 
 const PATIENCE_MS = host.isWatch ? 15000 : 4000;
 

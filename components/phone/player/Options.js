@@ -60,9 +60,9 @@ export default function Options({ player, onSpeedSteps }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', marginHorizontal: -SPACE.md },
+    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', marginTop: SPACE.xs, marginHorizontal: -SPACE.md },
     toggle: { minWidth: 56, height: 52, borderRadius: SPACE.lg, alignItems: 'center', justifyContent: 'center' },
     speed: { flexDirection: 'row', alignItems: 'center', height: TOUCH_TARGET, borderRadius: RADIUS.pill },
     wpm: { minWidth: 80, textAlign: 'center', fontVariant: ['tabular-nums'], userSelect: 'none' },
-    note: { marginTop: SPACE.sm, marginHorizontal: -SPACE.sm, textAlign: 'center' }
+    note: { marginTop: SPACE.sm, marginBottom: -SPACE.sm, marginHorizontal: -SPACE.sm, textAlign: 'center' }
 });

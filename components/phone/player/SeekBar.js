@@ -53,7 +53,7 @@ export default function SeekBar({ player, title }) {
 const styles = StyleSheet.create({
     chapter: { textAlign: 'center' },
     detail: { textAlign: 'center', fontVariant: ['tabular-nums'] },
-    target: { height: TOUCH_TARGET, marginBottom: -SPACE.md, paddingHorizontal: THUMB / 2, justifyContent: 'center' },
+    target: { height: TOUCH_TARGET, marginBottom: -SPACE.sm, paddingHorizontal: THUMB / 2, justifyContent: 'center' },
     track: { height: 6, borderRadius: RADIUS.pill, justifyContent: 'center', pointerEvents: 'none' },
     filled: { height: '100%', borderRadius: RADIUS.pill },
     thumb: { position: 'absolute', width: THUMB, height: THUMB, marginLeft: -THUMB / 2, borderRadius: RADIUS.pill },

@@ -24,7 +24,7 @@ export default function Menu({ player, onClose }) {
     );
 
     const rows = [
-        { icon: 'arrow-left', label: t('player.back'), onPress: onClose },
+        { icon: 'arrow-left', label: t('actions.back'), onPress: onClose },
         canGoBack && { icon: 'undo', label: t('player.goBack'), onPress: closingAfter(player.goBack) },
         { icon: mode === 'drip' ? 'format-letter-case' : 'arrow-left-right', label: t('player.mode'), detail: t(`player.modes.${mode}`), onPress: toggleMode },
         { role: 'switch', label: t('speech.name'), detail: speech.note, checked: speech.isOn, disabled: speech.isDisabled, onPress: speech.toggle },

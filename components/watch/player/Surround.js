@@ -31,13 +31,13 @@ function Heading({ stage, gap, alert, timeLeft, chapter }) {
 // Restart is off-centre, because a tap meant to pause can come just after the end.
 function AtRest({ player, stage, size, gap, alert, chapter, showsHeading, onLeave }) {
     const hasEnded = usePlayer(player, state => state.status === 'ended');
-    const { fraction, timeLeft } = useProgress(player);
+    const { fraction, percent, timeLeft } = useProgress(player);
 
     return (
         <>
             <RimProgress stage={stage} fraction={fraction} />
             {hasEnded
-                ? <Caption stage={stage} top={gap}>{timeLeft}</Caption>
+                ? <Caption stage={stage} top={gap}>{percent} · {timeLeft}</Caption>
                 : <SentenceLines player={player} stage={stage} size={size} gap={gap} />}
             {showsHeading && (hasEnded
                 ? <RimButton isPrimary edge='top' label={t('player.restart')} onPress={player.restart} />

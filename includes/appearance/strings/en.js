@@ -22,7 +22,6 @@ export default {
         pause: 'Pause',
         restart: 'Restart',
         close: 'Close',
-        back: 'Back',
         rewind: 'Rewind',
         forward: 'Fast-forward',
         slower: 'Slower',
@@ -50,8 +49,6 @@ export default {
     },
     speech: {
         name: 'Speech',
-        on: 'On',
-        off: 'Off',
         missing: 'Install a speech engine in system settings.',
         starting: 'Starting speech…',
         untested: 'Untested engine',

@@ -22,7 +22,6 @@ export default {
         pause: 'Pausar',
         restart: 'Reiniciar',
         close: 'Cerrar',
-        back: 'Volver',
         rewind: 'Retroceder',
         forward: 'Avanzar',
         slower: 'Más lento',
@@ -50,8 +49,6 @@ export default {
     },
     speech: {
         name: 'Voz',
-        on: 'Activada',
-        off: 'Desactivada',
         missing: 'Instala un motor de voz en los ajustes del sistema.',
         starting: 'Iniciando la voz…',
         untested: 'Motor no probado',
@@ -156,7 +153,7 @@ export default {
         toLibrary: 'Ir a la biblioteca',
         cannotLoad: 'No se pudo leer tu biblioteca. No se cambió nada.',
         retry: 'Reintentar',
-        cannotSave: 'No se pudo guardar. Libera espacio.'
+        cannotSave: 'No se guardó. Libera espacio.'
     },
     preview: {
         phone: 'Teléfono',

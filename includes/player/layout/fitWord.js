@@ -3,7 +3,7 @@ import { countParts, partOf } from './parts.js';
 import { estimateWidth } from './ruler.js';
 import { sampleRuns } from './sample.js';
 
-export const SMALLEST_FONT = 16;
+const SMALLEST_FONT = 16;
 export const LINE_HEIGHT = 1.4;
 // From the top of a line box to the baseline, in em: half the leading plus the font's ascent.
 const BASELINE = 1.034;
