@@ -1,5 +1,5 @@
 import { Fragment, memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { LINE_HEIGHT } from '../../../includes/player/layout/fitWord';
@@ -38,7 +38,8 @@ function LineChunk({ chunk, x, size, isRightToLeft, color }) {
 export default memo(LineChunk);
 
 const styles = StyleSheet.create({
-    chunk: { position: 'absolute', left: '50%' },
+    // A layer of its own spares a browser from painting the words again in every frame.
+    chunk: { position: 'absolute', left: '50%', ...Platform.select({ web: { willChange: 'transform' } }) },
     word: { position: 'absolute', top: 0 },
     cue: { top: 0 }
 });

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import { createTape } from '../../../includes/player/layout/tape';
@@ -16,6 +16,7 @@ export default function LineTape({ player, cut, width, size, wordWidth, isRightT
     const color = useTheme().colors.onSurface;
     const [tape] = useState(() => createTape(body, player.store.getState().wordIndex));
     const [windowAt, setWindowAt] = useState(0);
+    const movedAt = useRef(0);
     const lineWpm = usePlayer(player, state => state.lineWpm);
     // Paused or speaking, the word leads the line. Otherwise the line leads the word.
     const index = usePlayer(player, state => (state.status !== 'playing' || state.speaking ? state.wordIndex : null));
@@ -31,8 +32,12 @@ export default function LineTape({ player, cut, width, size, wordWidth, isRightT
     }
 
     const onCell = useCallback((reached, position) => {
-        setWindowAt(at => (position - at >= WINDOW_STEP ? position : at));
         player.lineReached(cut, reached);
+        if (Math.abs(position - movedAt.current) >= WINDOW_STEP) {
+            movedAt.current = position;
+            // New words are still far off screen, so they can be mounted between frames.
+            startTransition(() => setWindowAt(position));
+        }
     }, [player, cut]);
 
     const speed = lineWpm / 60 * wordWidth;
