@@ -10,8 +10,8 @@ const MOST_DEBT_MS = 250;
 export function createWordPacer(stream) {
     const { body, clock, state } = stream;
     let due = 0;
-    let timer = null;
     let stopWaitingForDraw = () => {};
+    let stopWaitingForNext = () => {};
 
     function delayOfCurrent() {
         const { wordIndex, punctuationPause } = state();
@@ -21,9 +21,9 @@ export function createWordPacer(stream) {
 
     /** The schedule starts from when the first word is drawn, so a slow start is no debt. */
     function keepFor(duration, share, isFirst = false) {
-        stopWaitingForDraw = clock.whenDrawn(duration * share, earliest => {
+        stopWaitingForDraw = clock.whenDrawn(duration * share, (earliest, replaceAt) => {
             due = isFirst ? earliest : due + duration;
-            timer = clock.setTimeout(next, Math.max(due, earliest) - clock.now());
+            stopWaitingForNext = replaceAt(Math.max(due, earliest), next);
             stream.rest();
         });
     }
@@ -56,7 +56,7 @@ export function createWordPacer(stream) {
 
         stop() {
             stopWaitingForDraw();
-            clock.clearTimeout(timer);
+            stopWaitingForNext();
         }
     };
 }

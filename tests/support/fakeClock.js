@@ -31,20 +31,28 @@ export function createFakeClock({ frameMs = 0, epoch = Date.UTC(2027, 0, 1) } = 
         return next !== null;
     }
 
+    function setTimer(callback, delay = 0) {
+        lastHandle += 1;
+        timers.set(lastHandle, { handle: lastHandle, callback, at: firesAt(delay) });
+
+        return lastHandle;
+    }
+
+    function callAt(at, callback) {
+        const handle = setTimer(callback, at - time);
+
+        return () => timers.delete(handle);
+    }
+
     const settle = () => new Promise(resolve => setImmediate(resolve));
 
     return {
         now: () => time,
         date: () => Math.round(epoch + time),
-        setTimeout(callback, delay = 0) {
-            lastHandle += 1;
-            timers.set(lastHandle, { handle: lastHandle, callback, at: firesAt(delay) });
-
-            return lastHandle;
-        },
+        setTimeout: setTimer,
         clearTimeout: handle => timers.delete(handle),
         whenDrawn(minimumMs, callback) {
-            callback(time + minimumMs);
+            callback(time + minimumMs, callAt);
 
             return () => {};
         },
