@@ -14,6 +14,13 @@ export function noteScreenChange() {
     screenChangedAt = clock.now();
 }
 
+function isSecondHalf(x, y) {
+    return lastTap !== null
+        && screenChangedAt >= lastTap.startedAt
+        && clock.now() - lastTap.endedAt < DOUBLE_TAP_MS
+        && Math.hypot(x - lastTap.pageX, y - lastTap.pageY) < DOUBLE_TAP_DP;
+}
+
 /**
  * Props for the root view. They swallow the second half of a double tap when the first has changed the screen,
  * and so put another button under the finger, such as a chapter row under a title.
@@ -23,10 +30,7 @@ export const doubleTapGuard = {
         const { pageX, pageY } = pointOf(event);
 
         startedAt = clock.now();
-        isSwallowing = lastTap !== null
-            && screenChangedAt >= lastTap.startedAt
-            && startedAt - lastTap.endedAt < DOUBLE_TAP_MS
-            && Math.hypot(pageX - lastTap.pageX, pageY - lastTap.pageY) < DOUBLE_TAP_DP;
+        isSwallowing = isSecondHalf(pageX, pageY);
 
         return isSwallowing;
     },
@@ -41,3 +45,20 @@ export const doubleTapGuard = {
         }
     }
 };
+
+/** The same guard for the `tracker` of a touch area, whose gestures do not ask the root view. */
+export function guardTracker(tracker) {
+    let isIgnoring = false;
+
+    return {
+        down(point) {
+            isIgnoring = isSecondHalf(point.absoluteX, point.absoluteY);
+            if (!isIgnoring) {
+                tracker.down(point);
+            }
+        },
+        move: point => isIgnoring || tracker.move(point),
+        up: point => isIgnoring || tracker.up(point),
+        cancel: tracker.cancel
+    };
+}

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { countingText } from '../support/testCatalog.js';
 import { openPlayer, underMarker } from './playerSupport.js';
-import { centreOf, openDevice } from './support.js';
+import { centreOf, openDevice, wordIndex } from './support.js';
 
 const text = [countingText(0, 600), countingText(600, 1001)];
 const onPhone = (context, query) => openPlayer(context, 'phone', { text, ...query });
@@ -190,4 +190,29 @@ test('the second half of a double tap does not press what the first brought unde
 
     await finger.tap(back);
     await expect(button('Import')).toBeVisible();
+});
+
+test('a double tap on a chapter does not seek with the bar that it brought under the finger', async ({ context }) => {
+    await context.clock.install();
+
+    const { page, word, finger, button, isAt } = await openPlayer(context, 'phone');
+    const [x, y] = await centreOf(page.getByTestId('seek-bar'));
+
+    await button('Back').click();
+    await button(/^Moby-Dick/).click();
+    await expect(button(/Loomings/)).toBeVisible();
+    await context.clock.pauseAt(Date.now() + 60000);
+    await finger.tap([x, y]);
+    await expect(word).toBeVisible();
+    // Long enough for the bar to be laid out.
+    await context.clock.runFor(50);
+
+    const chapterStart = await wordIndex(page);
+
+    await finger.tap([x, y]);
+    await context.clock.runFor(1000);
+    await isAt(chapterStart);
+
+    await finger.tap([x, y]);
+    await expect.poll(() => wordIndex(page)).toBeGreaterThan(100000);
 });
