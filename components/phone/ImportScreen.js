@@ -17,7 +17,8 @@ import Warning from './Warning';
 import WordCount from './WordCount';
 
 export default function ImportScreen({ navigation, route }) {
-    const { draft, progress, refusal, savedId, isSaving, saveError, pick, paste, setTitle, save } = useImport(route.params?.share);
+    const share = route.params?.share;
+    const { draft, offered, progress, refusal, savedId, isSaving, saveError, pick, paste, answerOffer, setTitle, save } = useImport(share);
     const { colors } = useTheme();
     const [wayOut, setWayOut] = useState(null);
     const isWorking = progress !== null;
@@ -56,7 +57,18 @@ export default function ImportScreen({ navigation, route }) {
                 {!isWorking && <Warning text={refusal} />}
                 <QuietText style={styles.hint}>{t('import.hint')}</QuietText>
             </Section>
-            {wayOut && (
+            {offered && (
+                <Question
+                    title={t('import.replaceTitle')}
+                    cancel={t('import.keep')}
+                    confirm={t('import.replace')}
+                    onCancel={() => answerOffer(false)}
+                    onConfirm={() => answerOffer(true)}
+                >
+                    <Text variant='bodyMedium'>{t('import.replaceText')}</Text>
+                </Question>
+            )}
+            {wayOut && !offered && (
                 <Question
                     title={t('import.discardTitle')}
                     cancel={t('import.keep')}

@@ -23,17 +23,20 @@ function pacer(turns) {
     };
 }
 
-/** Turns a source into a draft and saves it. `progress` is null unless work is under way. A refusal keeps the earlier draft. */
+/**
+ * Turns a source into a draft and saves it. `progress` is null unless work is under way. A refusal keeps the earlier
+ * draft. So does a share, which the reader may have sent without the draft in sight: it waits as `offered`.
+ */
 export function useImport(share) {
     const { library, turns } = useServices();
     const saving = useSaving();
     const latestJob = useRef(null);
-    const [draft, setDraft] = useState(null);
+    const [{ draft, offered }, setDrafts] = useState({ draft: null, offered: null });
     const [progress, setProgress] = useState(null);
     const [refusal, setRefusal] = useState(null);
     const [savedId, setSavedId] = useState(null);
 
-    const prepare = useCallback(async source => {
+    const prepare = useCallback(async (source, isShared = false) => {
         const job = {};
         const pace = pacer(turns);
 
@@ -55,14 +58,16 @@ export function useImport(share) {
             setProgress(null);
             setRefusal(outcome.code ? t(`refusals.${outcome.code}`) : null);
             if (outcome.result) {
-                setDraft({ ...outcome.result, title: outcome.result.title.slice(0, MAX_TITLE_LENGTH) });
+                const made = { ...outcome.result, title: outcome.result.title.slice(0, MAX_TITLE_LENGTH) };
+
+                setDrafts(before => (isShared && before.draft ? { ...before, offered: made } : { draft: made, offered: null }));
             }
         }
     }, [turns]);
 
     useEffect(() => {
         if (share) {
-            prepare(fromShare(share));
+            prepare(fromShare(share), true);
         }
 
         return () => {
@@ -72,6 +77,7 @@ export function useImport(share) {
 
     return {
         draft,
+        offered,
         progress,
         refusal,
         savedId,
@@ -79,7 +85,8 @@ export function useImport(share) {
         saveError: saving.error,
         pick: () => prepare(fromPicker),
         paste: () => prepare(fromClipboard),
-        setTitle: title => setDraft({ ...draft, title }),
+        answerOffer: isTaken => setDrafts({ draft: isTaken ? offered : draft, offered: null }),
+        setTitle: title => setDrafts({ draft: { ...draft, title }, offered }),
         save: () => savedId === null && saving.attempt(async () => setSavedId((await library.addDocument(draft, pacer(turns))).id))
     };
 }

@@ -278,12 +278,17 @@ describe('the share sheet', () => {
         expect(screen.queryByTestId('player-stage', { includeHiddenElements: true })).toBeNull();
     });
 
-    test('a second share takes the place of the first', async () => {
+    test.each([
+        ['Replace', 'Second thought.'],
+        ['Keep editing', 'First thought.']
+    ])('asks before a second share takes the place of an unsaved one: %s', async (answer, kept) => {
         await renderApp();
         await share({ text: 'First thought.' });
         await share({ text: 'Second thought.' });
+        await press(answer);
 
-        expect(titleField()).toHaveDisplayValue('Second thought.');
+        expect(screen.queryByText('Replace this import?')).toBeNull();
+        expect(titleField()).toHaveDisplayValue(kept);
     });
 
     test.each([

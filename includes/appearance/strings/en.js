@@ -85,6 +85,9 @@ export default {
         discardTitle: 'Discard this import?',
         discardText: 'It has not been saved to your library.',
         discard: 'Discard',
+        replaceTitle: 'Replace this import?',
+        replaceText: 'It has not been saved. To keep both, save it first and then share the new text again.',
+        replace: 'Replace',
         keep: 'Keep editing'
     },
     document: {

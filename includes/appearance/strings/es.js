@@ -85,6 +85,9 @@ export default {
         discardTitle: '¿Descartar este texto?',
         discardText: 'Aún no se ha guardado en tu biblioteca.',
         discard: 'Descartar',
+        replaceTitle: '¿Reemplazar este texto?',
+        replaceText: 'Aún no se ha guardado. Para conservar los dos, guárdalo primero y vuelve a compartir el nuevo.',
+        replace: 'Reemplazar',
         keep: 'Seguir editando'
     },
     document: {
