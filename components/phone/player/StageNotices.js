@@ -17,16 +17,19 @@ export default function StageNotices({ player }) {
     return (
         <View style={styles.foot}>
             {saveFailed && <Text role='alert' style={{ color: colors.error, backgroundColor: colors.background }}>{t('trouble.cannotSave')}</Text>}
-            {status === 'ended' && <PillButton icon='restart' onPress={player.restart}>{t('player.restart')}</PillButton>}
-            {canGoBack && (
-                <PillButton mode={status === 'playing' ? 'text' : 'contained-tonal'} icon='undo' onPress={player.goBack}>
-                    {t('player.goBack')}
-                </PillButton>
-            )}
+            <View style={styles.actions}>
+                {status === 'ended' && <PillButton icon='restart' onPress={player.restart}>{t('player.restart')}</PillButton>}
+                {canGoBack && (
+                    <PillButton mode={status === 'playing' ? 'text' : 'contained-tonal'} icon='undo' onPress={player.goBack}>
+                        {t('player.goBack')}
+                    </PillButton>
+                )}
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    foot: { position: 'absolute', bottom: SPACE.xs, left: 0, right: 0, alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' }
+    foot: { position: 'absolute', bottom: SPACE.xs, left: 0, right: 0, alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' },
+    actions: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.sm, pointerEvents: 'box-none' }
 });

@@ -11,17 +11,19 @@ import { usePlayer } from '../../../includes/state/usePlayer';
 import { useMeasured } from '../useMeasured';
 import LineTape from './LineTape';
 
-const TICK = 5;
+// In em, so that the marker grows with the text.
+const TICK = 0.2;
+const TICK_WIDTH = 0.08;
 const FADE = 0.16;
 
-function Marker({ player, height, isCramped }) {
+function Marker({ player, size, height, isCramped }) {
     const index = usePlayer(player, state => state.wordIndex);
     // Large text on a watch leaves no room for both the ticks and the paused sentence.
     const isDrawn = usePlayer(player, state => state.status === 'playing') || !isCramped;
     const { primary } = useTheme().colors;
-    const tick = isDrawn && <View style={[styles.tick, { backgroundColor: primary }]} />;
+    const tick = isDrawn && <View style={[styles.tick, { height: size * TICK, backgroundColor: primary }]} />;
 
-    return <View testID='player-word' dataSet={{ index }} style={[styles.marker, { height }]}>{tick}{tick}</View>;
+    return <View testID='player-word' dataSet={{ index }} style={[styles.marker, { width: size * TICK_WIDTH, height }]}>{tick}{tick}</View>;
 }
 
 function EdgeFades({ width, height }) {
@@ -49,14 +51,14 @@ export default function LineView({ player, stage, size }) {
     const cut = usePlayer(player, state => state.cut);
     const isRightToLeft = useMemo(() => readsRightToLeft(body, stretch), [body, stretch]);
     const [wordWidth, probes] = useMeasured(useCallback(widthOf => averageWidth(body, stretch, widthOf), [body, stretch]));
-    const height = size * LINE_HEIGHT + TICK;
+    const height = size * (LINE_HEIGHT + TICK);
 
     return (
         <View aria-hidden style={styles.centre}>
             <View style={[styles.band, { width, height }]}>
                 <LineTape key={`${cut}.${isRightToLeft}`} {...{ player, cut, width, size, wordWidth, isRightToLeft }} />
                 <EdgeFades width={width} height={height} />
-                <Marker player={player} height={height} isCramped={height > stage.height / 4} />
+                <Marker player={player} size={size} height={height} isCramped={height > stage.height / 4} />
             </View>
             {probes}
         </View>
@@ -67,6 +69,6 @@ const styles = StyleSheet.create({
     centre: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
     band: { justifyContent: 'center', overflow: 'hidden' },
     fades: { position: 'absolute' },
-    marker: { position: 'absolute', alignSelf: 'center', width: 2, justifyContent: 'space-between' },
-    tick: { height: TICK, borderRadius: RADIUS.pill }
+    marker: { position: 'absolute', alignSelf: 'center', justifyContent: 'space-between' },
+    tick: { borderRadius: RADIUS.pill }
 });
