@@ -1,9 +1,19 @@
 import { expect, test } from '@playwright/test';
 
 import { button, openLibrary, press, rows } from './screens.js';
+import { storeImports } from './storeImports.js';
 import { centreOf, fingerOn, wordIndex } from './support.js';
 
 const MOBY_DICK = /^Moby-Dick/;
+
+/** A Library with rows to scroll through, however few works were bundled. */
+async function openLongLibrary(context, screen) {
+    await storeImports(context, screen, Array.from({ length: 60 }, (_, at) => ({ title: `Note ${at + 1}`, text: 'A line to keep.' })));
+
+    const page = await openLibrary(context, screen);
+
+    return { page, first: await rows(page).first().getAttribute('aria-label') };
+}
 
 test.describe('phone', () => {
     test('searches by title and author, whatever the case and accents', async ({ context }) => {
@@ -41,8 +51,7 @@ test.describe('phone', () => {
     });
 
     test('shows the first results of a search made far down the list, and draws no more rows while covered', async ({ context }) => {
-        const page = await openLibrary(context, 'phone');
-        const first = await rows(page).first().getAttribute('aria-label');
+        const { page, first } = await openLongLibrary(context, 'phone');
 
         await rows(page).first().hover();
         await page.mouse.wheel(0, 3000);
@@ -135,16 +144,16 @@ test.describe('watch', () => {
     });
 
     test('a finger scrolls the list, and a swipe right goes back without pressing a row', async ({ context }) => {
-        const page = await openLibrary(context, 'watch');
+        const { page, first } = await openLongLibrary(context, 'watch');
         const finger = await fingerOn(page);
 
         await finger.tap(await centreOf(button(page, 'Settings')));
         await button(page, /^Speed/).waitFor();
         await finger.swipe([40, 96], [160, 100]);
-        await expect(button(page, MOBY_DICK)).toBeVisible();
+        await expect(button(page, first)).toBeInViewport({ ratio: 0.9 });
 
         await finger.swipe([96, 170], [96, 30]);
-        await expect(button(page, /^Reading Guide/)).not.toBeInViewport({ ratio: 0.9 });
+        await expect(button(page, first)).not.toBeInViewport({ ratio: 0.9 });
     });
 
     test('a mouse swipe across a row does not press it', async ({ context }) => {

@@ -1,40 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { prepareBody } from '../../includes/text/prepareBody.js';
-import { createMemoryStorage } from '../support/memoryStorage.js';
-import { loadLibrary } from '../support/testLibrary.js';
-import { fingerOn, openDevice, SCREENS } from './support.js';
+import { storeImports } from './storeImports.js';
+import { fingerOn, openDevice } from './support.js';
 
 const TITLE = 'Test Text';
-
-/** Puts an import straight into a preview device's storage. */
-async function store(context, screen, text) {
-    const sections = [text].flat().map((each, at) => ({ title: `Part ${at + 1}`, text: each }));
-    const storage = createMemoryStorage();
-    const library = await loadLibrary({ storage });
-    const page = await context.newPage();
-
-    await library.addDocument({ title: TITLE, author: null, kind: 'note', origin: 'shared', ...prepareBody(sections, { language: 'en' }) });
-    await page.goto('/metadata.json');
-    await page.evaluate(([device, values, files]) => new Promise(resolve => {
-        const opening = indexedDB.open(`speed-reader-${device}`);
-
-        values.forEach(([key, value]) => key.startsWith('document:') && localStorage.setItem(`${device}/${key}`, value));
-        opening.onupgradeneeded = () => opening.result.createObjectStore('texts');
-        opening.onsuccess = () => {
-            const writing = opening.result.transaction('texts', 'readwrite');
-
-            files.forEach(([name, content]) => writing.objectStore('texts').put(content, name));
-            writing.oncomplete = resolve;
-        };
-    }), [SCREENS[screen].device, [...storage.disk.values], [...storage.disk.files]]);
-    await page.close();
-}
 
 /** Opens the Player, not yet playing, on `text` (a string, or one a chapter) or else on Moby-Dick. The rest goes into the address. */
 export async function openPlayer(context, screen, { text, ...query } = {}) {
     if (text) {
-        await store(context, screen, text);
+        await storeImports(context, screen, [{ title: TITLE, text }]);
     }
 
     const page = await openDevice(context, screen, { open: text ? TITLE : 'Moby-Dick', pauses: 0, ...query });
