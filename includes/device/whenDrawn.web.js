@@ -2,10 +2,10 @@ import { callAt } from './timers';
 
 const FRAME_MS = 1000 / 60;
 // A frame that starts this close to the next one's time cannot be drawn before it.
-const LEAST_DRAW_MS = 0.5;
+const LEAST_DRAW_MS = 1;
 
-/** When the running frame counts as drawn. One that a busy spell held up still carries the `stamp` at which it was due. */
-const frameTime = stamp => stamp + Math.floor((performance.now() + LEAST_DRAW_MS - stamp) / FRAME_MS) * FRAME_MS;
+/** The start of the frame that `time` falls in. A frame that a busy spell held up still carries the `stamp` at which it was due. */
+const frameAt = (time, stamp) => stamp + Math.max(0, Math.floor((time - stamp) / FRAME_MS)) * FRAME_MS;
 
 /**
  * Calls back at `time`, but not before the frame due at `lastFrame` is over. Asking for that frame uses it up:
@@ -13,11 +13,18 @@ const frameTime = stamp => stamp + Math.floor((performance.now() + LEAST_DRAW_MS
  */
 function callAfterFrame(lastFrame, time, callback) {
     const justBefore = lastFrame - FRAME_MS / 2;
-    let cancel = time > lastFrame + FRAME_MS ? callAt(time, callback) : callAt(justBefore, awaitFrame);
+    const overAt = lastFrame + FRAME_MS;
+    let cancel = time > overAt ? callAt(time, callback) : callAt(justBefore, awaitFrame);
 
     function awaitFrame() {
+        if (performance.now() > overAt) {
+            callback();
+
+            return;
+        }
+
         const request = requestAnimationFrame(stamp => {
-            if (frameTime(stamp) > justBefore) {
+            if (frameAt(performance.now(), stamp) > justBefore) {
                 cancel = callAt(time, callback);
             } else {
                 awaitFrame();
@@ -43,9 +50,10 @@ export function whenDrawn(minimumMs, callback) {
     });
 
     const request = requestAnimationFrame(stamp => {
-        const lastFrame = frameTime(stamp) + (Math.ceil(minimumMs / FRAME_MS) - 1) * FRAME_MS;
-
         timer = setTimeout(callback, 0, committedAt + minimumMs, (time, replace) => callAfterFrame(lastFrame, time, replace));
+
+        // Read last, as near to the drawing as it can be.
+        const lastFrame = frameAt(performance.now() + LEAST_DRAW_MS, stamp) + (Math.ceil(minimumMs / FRAME_MS) - 1) * FRAME_MS;
     });
 
     return () => {

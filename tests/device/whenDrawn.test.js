@@ -77,6 +77,31 @@ describe('in a browser', () => {
         expect([word.firstFrame, word.nextFrame]).toEqual([3, 6]);
     });
 
+    it('a frame held up until just before the last one needed is not taken for it', () => {
+        const page = createFakePage();
+
+        // Drawn in the frame at 16.7 ms, so the last one needed is at 50.
+        requestAnimationFrame(() => {});
+        page.clock.advance(1);
+
+        const word = showWord(page, 42, 0);
+
+        page.clock.advance(40);
+        page.clock.block(8.8);
+        page.clock.advance(1000);
+        expect(word.nextFrame - word.firstFrame).toBe(3);
+    });
+
+    it('a word that a busy spell kept too long is replaced in the first frame after it', () => {
+        const page = createFakePage();
+        const word = showWord(page, 42, 0);
+
+        page.clock.advance(10);
+        page.clock.block(60);
+        page.clock.advance(1000);
+        expect([word.replacedAt, word.nextFrame]).toEqual([70, 4]);
+    });
+
     it('every word keeps its least time, in milliseconds and in frames, wherever the busy spells fall', () => {
         const ms = most => fc.integer({ min: 0, max: most * 10 }).map(tenths => tenths / 10);
         const spells = fc.array(fc.tuple(ms(80), ms(60)), { maxLength: 4 });
