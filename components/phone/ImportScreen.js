@@ -18,19 +18,22 @@ import WordCount from './WordCount';
 
 export default function ImportScreen({ navigation, route }) {
     const share = route.params?.share;
-    const { draft, offered, progress, refusal, savedId, isSaving, saveError, pick, paste, answerOffer, setTitle, save } = useImport(share);
+    const { draft, offered, progress, refusal, saved, isSaving, saveError, pick, paste, answerOffer, setTitle, save } = useImport(share);
     const { colors } = useTheme();
     const [wayOut, setWayOut] = useState(null);
     const isWorking = progress !== null;
     const choice = { mode: 'contained-tonal', disabled: isSaving };
 
-    usePreventRemove(draft !== null && savedId === null, ({ data }) => !isSaving && setWayOut(data.action));
+    usePreventRemove(draft !== null && saved === null, ({ data }) => !isSaving && setWayOut(data.action));
 
     useEffect(() => {
-        if (savedId) {
-            navigation.replace('Document', { id: savedId });
+        if (saved && saved.share !== share) {
+            // This share came during the save, and would be lost with the screen.
+            navigation.replace('Import', { share });
+        } else if (saved) {
+            navigation.replace('Document', { id: saved.id });
         }
-    }, [savedId, navigation]);
+    }, [saved, share, navigation]);
 
     // The draft comes first, where the keyboard cannot cover it.
     return (

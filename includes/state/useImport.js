@@ -26,6 +26,7 @@ function pacer(turns) {
 /**
  * Turns a source into a draft and saves it. `progress` is null unless work is under way. A refusal keeps the earlier
  * draft. So does a share, which the reader may have sent without the draft in sight: it waits as `offered`.
+ * `saved` is the stored draft's `id`, and the `share` that was the latest when Save was pressed.
  */
 export function useImport(share) {
     const { library, turns } = useServices();
@@ -34,7 +35,7 @@ export function useImport(share) {
     const [{ draft, offered }, setDrafts] = useState({ draft: null, offered: null });
     const [progress, setProgress] = useState(null);
     const [refusal, setRefusal] = useState(null);
-    const [savedId, setSavedId] = useState(null);
+    const [saved, setSaved] = useState(null);
 
     const prepare = useCallback(async (source, isShared = false) => {
         const job = {};
@@ -77,16 +78,16 @@ export function useImport(share) {
 
     return {
         draft,
-        offered,
+        offered: saving.isSaving || saved ? null : offered,
         progress,
         refusal,
-        savedId,
+        saved,
         isSaving: saving.isSaving,
         saveError: saving.error,
         pick: () => prepare(fromPicker),
         paste: () => prepare(fromClipboard),
         answerOffer: isTaken => setDrafts({ draft: isTaken ? offered : draft, offered: null }),
         setTitle: title => setDrafts({ draft: { ...draft, title }, offered }),
-        save: () => savedId === null && saving.attempt(async () => setSavedId((await library.addDocument(draft, pacer(turns))).id))
+        save: () => !saved && saving.attempt(async () => setSaved({ id: (await library.addDocument(draft, pacer(turns))).id, share }))
     };
 }

@@ -291,6 +291,47 @@ describe('the share sheet', () => {
         expect(titleField()).toHaveDisplayValue(kept);
     });
 
+    describe('during a save', () => {
+        /** Shares a second text while the first one's file is being written. */
+        async function shareWhileSaving(writesLeft) {
+            const app = await renderApp();
+            const { write } = app.storage.files;
+            let release;
+            const held = new Promise(resolve => {
+                release = resolve;
+            });
+
+            app.storage.files.write = (...file) => held.then(() => write(...file));
+            await share({ text: 'First thought.' });
+            await press('Save');
+            await share({ text: 'Second thought.' });
+            expect(screen.queryByText('Replace this import?')).toBeNull();
+
+            app.storage.failWrites(writesLeft);
+            release();
+            await pass(1000);
+
+            return app;
+        }
+
+        test('opens once the save is done', async () => {
+            const { library } = await shareWhileSaving(Infinity);
+
+            expect(titleField()).toHaveDisplayValue('Second thought.');
+
+            await press('Save');
+            expect(importsIn(library).map(({ title }) => title).sort()).toEqual(['First thought.', 'Second thought.']);
+        });
+
+        test('asks first if the save fails', async () => {
+            await shareWhileSaving(0);
+            await press('Keep editing');
+
+            expect(titleField()).toHaveDisplayValue('First thought.');
+            expect(alert()).toHaveTextContent(/Could not save/);
+        });
+    });
+
     test.each([
         ['a bare link', { text: 'https://example.org/story' }, /select its text/],
         ['a text file, which Android delivers empty', { text: null, type: 'text' }, /Nothing readable was shared/]
