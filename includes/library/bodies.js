@@ -32,6 +32,11 @@ export function createBodies({ files, works, readAsset, importOf }) {
                 throw new DamagedBodyError('A piece of the text is not as long as it was.');
             }
 
+            // A power cut can leave a file at its full length, with zeros where it was not yet written. A body has none.
+            if (text.includes('\0')) {
+                throw new DamagedBodyError('A piece of the text was not wholly written.');
+            }
+
             return text;
         }
 

@@ -1,8 +1,9 @@
 import { DEFAULT_SETTINGS } from '../../includes/library/settings.js';
 import { DamagedBodyError } from '../../includes/text/body.js';
+import { prepareBody } from '../../includes/text/prepareBody.js';
 import { createFakeClock } from '../support/fakeClock.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
-import { WORKS, at, draftOf, loadLibrary, settle } from '../support/testLibrary.js';
+import { WORKS, at, draftOf, loadLibrary, numberedText, settle } from '../support/testLibrary.js';
 
 let storage;
 let library;
@@ -155,6 +156,28 @@ test('a text with a garbled header is not offered to the other device, and is no
     storage.disk.files.set(name, text);
     await library.openBody(id);
     expect(library.replica.needsText(id)).toBe(false);
+});
+
+test('a piece that a power cut left with zeros is reported as damaged, and the rest still reads', async () => {
+    const { id } = await library.addDocument(draftOf('Long', numberedText(20000)));
+    const [name, text] = [...storage.disk.files].at(-1);
+
+    storage.disk.files.set(name, text.slice(0, 100).padEnd(text.length, '\0'));
+
+    const body = await library.openBody(id);
+
+    await body.cover(0);
+    await expect(body.cover(19999)).rejects.toThrow(DamagedBodyError);
+    await expect(library.replica.readText(id)).rejects.toThrow(DamagedBodyError);
+    expect(library.replica.needsText(id)).toBe(true);
+});
+
+test('zeros in a text or its chapter title are not taken for damage', async () => {
+    const { id } = await library.addDocument({ ...draftOf('Note'), ...prepareBody([{ title: 'A\0', text: 'One\0 \0 two.' }]) });
+    const body = await library.openBody(id);
+
+    await body.cover(0);
+    expect(body.slice(0, body.wordCount)).toBe('One two.');
 });
 
 test('a missing, cut or unknown text is reported as damaged', async () => {
